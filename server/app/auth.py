@@ -1,0 +1,33 @@
+"""Dependencies that authenticate the bearer token of a request."""
+
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.dependencies import DatabaseSession, get_resources
+from app.services.auth_sessions import Principal, authenticate_token
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_current_user(
+    request: Request, credentials: BearerCredentials, session: DatabaseSession
+) -> Principal:
+    resources = await get_resources(request)
+    token = credentials.credentials if credentials else ""
+    return await authenticate_token(session, resources.settings, token)
+
+
+async def get_detached_user(request: Request, credentials: BearerCredentials) -> Principal:
+    resources = await get_resources(request)
+    async with resources.database.open_reader() as session:
+        return await get_current_user(request, credentials, session)
+
+
+CurrentUser = Annotated[Principal, Depends(get_current_user)]
+# Holds no database connection. For routes that call a gateway, hash a password or process a file;
+# their services open short sessions of their own.
+DetachedUser = Annotated[Principal, Depends(get_detached_user)]

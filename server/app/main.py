@@ -1,0 +1,67 @@
+"""Application factory and production entry point."""
+
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from starlette.types import Lifespan
+
+from app.error_handlers import register_error_handlers
+from app.gateways import Gateways, create_gateways
+from app.jobs import run_scheduler
+from app.logs import configure_logging
+from app.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from app.resources import create_resources
+from app.routers import list_routers
+from app.schemas.common import ErrorResponse
+from app.settings import Settings
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    configure_logging(settings.log_level)
+    resources = create_resources(settings, gateways)
+
+    @asynccontextmanager
+    async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        async with AsyncExitStack() as stack:
+            stack.push_async_callback(resources.database.close)
+            stack.push_async_callback(gateways.http_client.aclose)
+            if settings.jobs_enabled:
+                await stack.enter_async_context(run_scheduler(resources))
+            yield
+
+    app = create_routed_app(lifespan=run_lifespan)
+    app.state.resources = resources
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    if settings.cors_origin_regex:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origin_regex=settings.cors_origin_regex,
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+    return app
+
+
+def create_routed_app(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Return an app with routes and no resources, which suffices to build the OpenAPI file."""
+    app = FastAPI(
+        title="Guidão API",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    for router in list_routers():
+        app.include_router(router)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, create_gateways(settings))

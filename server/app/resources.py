@@ -1,0 +1,20 @@
+"""The long-lived objects that the requests and jobs of one worker share."""
+
+from dataclasses import dataclass
+
+from app.database import Database
+from app.gateways import Gateways
+from app.media_storage import MediaStorage
+from app.settings import Settings
+
+
+@dataclass(frozen=True)
+class Resources:
+    settings: Settings
+    gateways: Gateways
+    database: Database
+    media_storage: MediaStorage
+
+
+def create_resources(settings: Settings, gateways: Gateways) -> Resources:
+    return Resources(settings, gateways, Database(settings), MediaStorage(settings.media_directory))

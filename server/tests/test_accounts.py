@@ -1,0 +1,65 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support import PASSWORD, build_registration, get_error, get_json, sign_up
+
+
+async def test_registration_takes_the_state_from_the_city(rider):
+    profile = get_json(await rider.get("/me"))
+    assert (profile["city"], profile["state"], profile["role"]) == ("São Paulo", "SP", "rider")
+
+
+async def test_registration_normalizes_email_and_name(app):
+    rider = await sign_up(app, email="  Joao@Example.COM ", name="  Joa\u0303o   Silva ")
+    assert (rider.user["email"], rider.user["name"]) == ("joao@example.com", "João Silva")
+
+
+async def test_registration_refuses_a_taken_email(client, rider):
+    body = build_registration(email=rider.user["email"].upper())
+    assert get_error(await client.post("/auth/register", json=body)) == (409, "email_taken")
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"password": "x" * 7},
+        {"password": "x" * 257},
+        {"email": "not an address"},
+        {"name": "   "},
+        {"name": "a\x00b"},
+        {"cityCode": 1234567},
+        {"role": "operator"},
+    ],
+)
+async def test_registration_names_the_invalid_field(client, fields):
+    response = await client.post("/auth/register", json=build_registration(**fields))
+    assert get_json(response, 422)["params"]["fields"] == list(fields)
+
+
+async def test_sign_in_ignores_the_case_of_the_email(client, rider):
+    body = {"email": rider.user["email"].upper(), "password": PASSWORD}
+    assert get_json(await client.post("/auth/login", json=body))["user"] == rider.user
+
+
+async def test_sign_in_failure_does_not_reveal_whether_the_account_exists(client, rider):
+    responses = [
+        await client.post("/auth/login", json={"email": email, "password": "wrong password"})
+        for email in (rider.user["email"], "nobody@example.com")
+    ]
+    assert get_json(responses[0], 401) == get_json(responses[1], 401)
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
+async def test_request_without_a_valid_token_is_unauthenticated(client, headers):
+    assert get_error(await client.get("/me", headers=headers)) == (401, "unauthenticated")
+
+
+async def test_token_expires_after_60_days(rider, clock):
+    clock.shift(timedelta(days=60, seconds=5))
+    assert (await rider.get("/me")).status_code == 401
+
+
+async def test_sign_out_revokes_the_token(rider):
+    await rider.post("/auth/logout")
+    assert (await rider.get("/me")).status_code == 401
