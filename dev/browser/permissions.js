@@ -1,0 +1,4 @@
+export default {
+  requestCamera: async () => true,
+  openSettings: async () => {},
+};

@@ -1,0 +1,3 @@
+export default {
+  createFilePart: async ({ uri }) => (await fetch(uri)).blob(),
+};

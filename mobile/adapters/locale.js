@@ -1,0 +1,3 @@
+import { getLocales } from 'expo-localization';
+
+export default { getLanguageCode: () => getLocales()[0].languageCode };

@@ -1,0 +1,12 @@
+import { sendRequest } from './client';
+import { startSession } from '../stores/session';
+
+/** @param {import('./schema').Registration} body */
+export async function signUp(body) {
+  startSession(await sendRequest('POST /auth/register', { body }));
+}
+
+/** @param {import('./schema').Credentials} body */
+export async function signIn(body) {
+  startSession(await sendRequest('POST /auth/login', { body }));
+}

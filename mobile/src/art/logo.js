@@ -1,0 +1,1 @@
+export default `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 40"><rect width="40" height="40" rx="12" fill="#FF7A1A"/><path d="M27.4 12.6A10.5 10.5 0 1 0 30.5 20H21" fill="none" stroke="#1A1C20" stroke-width="4.4" stroke-linecap="round" stroke-linejoin="round"/><circle cx="20" cy="20" r="3.6" fill="#1A1C20"/><circle cx="20" cy="20" r="1.3" fill="#FF7A1A"/></svg>`;

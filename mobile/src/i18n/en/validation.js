@@ -1,0 +1,16 @@
+export default {
+  required: 'Fill in this field',
+  choiceRequired: 'Choose an option',
+  invalid: 'Check this field',
+  email: 'Enter a valid e-mail address',
+  passwordLength: 'Use at least 8 characters',
+  km: 'Use a whole number, such as 12.500',
+  kmRange: 'The maximum is 999.999 km',
+  money: 'Use an amount such as 89,90 or 1.234,56',
+  moneyRange: 'The maximum is R$ 9.999.999,99',
+  date: 'Use a valid date: day/month/year',
+  dateTooOld: 'Check the year',
+  futureDate: 'The date cannot be in the future',
+  plate: 'Use ABC1D23 or ABC-1234',
+  year: 'Use a valid year, such as 2021',
+};

@@ -1,0 +1,16 @@
+export default {
+  required: 'Preencha este campo',
+  choiceRequired: 'Escolha uma opção',
+  invalid: 'Confira este campo',
+  email: 'Digite um e-mail válido',
+  passwordLength: 'Use pelo menos 8 caracteres',
+  km: 'Use um número inteiro, como 12.500',
+  kmRange: 'O máximo é 999.999 km',
+  money: 'Use um valor como 89,90 ou 1.234,56',
+  moneyRange: 'O máximo é R$ 9.999.999,99',
+  date: 'Use uma data válida: dia/mês/ano',
+  dateTooOld: 'Confira o ano',
+  futureDate: 'A data não pode ser futura',
+  plate: 'Use ABC1D23 ou ABC-1234',
+  year: 'Use um ano válido, como 2021',
+};

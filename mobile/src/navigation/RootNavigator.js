@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useSession } from '../stores/session';
+import { useTheme } from '../theme';
+import authScreens from './authScreens';
+import garageScreens from './garageScreens';
+import RiderTabs from './RiderTabs';
+
+const Stack = createNativeStackNavigator();
+
+const SIGNED_IN_SCREENS = { Tabs: RiderTabs, ...garageScreens };
+
+export default function RootNavigator() {
+  const { colors, scheme } = useTheme();
+  const userId = useSession((session) => session.userId);
+  const isExpired = useSession((session) => session.isExpired);
+  const screens = userId ? SIGNED_IN_SCREENS : authScreens;
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  const initialState = isExpired
+    ? { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] }
+    : undefined;
+
+  return (
+    <NavigationContainer
+      key={userId}
+      theme={navigationTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import logo from '../../art/logo';
+import BikeHero from '../../components/BikeHero';
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { spacing } from '../../theme';
+
+export default function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      hasGradient
+      footer={
+        <>
+          <Button label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            variant="outline"
+            label={t('auth.haveAccount')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      <Row style={styles.brand}>
+        <SvgXml xml={logo} width={40} height={40} />
+        <Text variant="subtitle">Guidão</Text>
+      </Row>
+      <Stack grows style={styles.pitch}>
+        <BikeHero bodyStyle="trail" width="100%" />
+        <Text variant="title" role="heading" style={styles.headline}>
+          {t('auth.headline')}
+        </Text>
+        <Text tone="neutral">{t('auth.pitch')}</Text>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: spacing.lg },
+  pitch: { justifyContent: 'center' },
+  headline: { fontSize: 31, lineHeight: 38 },
+});
