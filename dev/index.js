@@ -1,7 +1,10 @@
 import App from '@guidao/mobile/src/App';
+import fakeBilling from '@guidao/mobile/test/fakeBilling';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+
+import fakePushGateway from './fakes/pushGateway';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -16,7 +19,7 @@ function getApiUrl() {
   return globalThis.GUIDAO_API_URL ?? `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 }
 
-const adapters = createAdapters();
+const adapters = { ...createAdapters(), billing: fakeBilling, pushGateway: fakePushGateway };
 adapters.splashScreen.keepVisible();
 
 registerRootComponent(function DevelopmentRoot() {

@@ -1,9 +1,38 @@
+import createBilling from './adapters/billing';
+import createCrashReports from './adapters/crashReports';
+import createFileStore from './adapters/fileStore';
+import createLinks from './adapters/links';
+import createLocation from './adapters/location';
+import createMaps from './adapters/maps';
+import createNetwork from './adapters/network';
+import createNotifications from './adapters/notifications';
+import createPermissions from './adapters/permissions';
+import createPhotoEditor from './adapters/photoEditor';
+import createPushGateway from './adapters/pushGateway';
+import createScanner from './adapters/scanner';
+import createSharing from './adapters/sharing';
+import createSockets from './adapters/sockets';
+
 let idCount = 0;
 
 /** Returns adapters whose functions are Jest mocks. renderScreen merges overrides into them. */
 export default function createFakeAdapters() {
   const secureItems = new Map();
   return {
+    billing: createBilling(),
+    crashReports: createCrashReports(),
+    fileStore: createFileStore(),
+    links: createLinks(),
+    location: createLocation(),
+    maps: createMaps(),
+    network: createNetwork(),
+    notifications: createNotifications(),
+    permissions: createPermissions(),
+    photoEditor: createPhotoEditor(),
+    pushGateway: createPushGateway(),
+    scanner: createScanner(),
+    sharing: createSharing(),
+    sockets: createSockets(),
     datePicker: { Calendar: () => null, isDialog: false },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     ids: { createId: () => `id-${(idCount += 1)}` },
@@ -13,7 +42,6 @@ export default function createFakeAdapters() {
       Viewer: null,
       openExternally: jest.fn(async () => {}),
     },
-    permissions: { requestCamera: jest.fn(async () => true), openSettings: jest.fn() },
     pickers: {
       takePhoto: jest.fn(async () => []),
       pickPhotos: jest.fn(async () => []),

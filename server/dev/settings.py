@@ -14,3 +14,7 @@ class DevelopmentSettings(Settings):
 
     # Hosts that end in ".fake" are answered by dev.fakes.
     fipe_url: str = "http://fipe.fake"
+    kannel_url: str | None = "http://kannel.fake"
+    valhalla_url: str | None = "http://valhalla.fake"
+    language_model_url: str | None = "http://language_model.fake/v1"
+    language_model_name: str = "fake"

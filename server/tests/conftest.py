@@ -8,11 +8,11 @@ import time_machine
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
-from app.gateways import create_gateways
 from app.main import create_app
 from app.migrations import upgrade_database
 from app.models import load_metadata
 from dev.databases import add_database_suffix, create_database_if_missing, drop_database
+from dev.main import create_development_gateways
 from dev.settings import DevelopmentSettings
 from tests.support import START_TIME, RecordingTransport, create_bike, sign_up
 
@@ -40,7 +40,7 @@ def clock():
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    """Override this fixture, or assign to it before the first request, to change a setting."""
+    """The development defaults, whatever the environment holds."""
     defaults = {name: field.default for name, field in DevelopmentSettings.model_fields.items()}
     return DevelopmentSettings(
         **defaults
@@ -58,8 +58,13 @@ def external_services():
 
 
 @pytest.fixture
-async def app(settings, external_services, clock):
-    app = create_app(settings, create_gateways(settings, external_services))
+def gateways(settings, external_services):
+    return create_development_gateways(settings, external_services)
+
+
+@pytest.fixture
+async def app(settings, gateways, clock):
+    app = create_app(settings, gateways)
     tables = [table for table in load_metadata().sorted_tables if table.name != "cities"]
     async with app.state.resources.database.engine.begin() as connection:
         deletions = "; ".join(f"DELETE FROM {table.name}" for table in reversed(tables))

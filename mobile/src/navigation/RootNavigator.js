@@ -3,13 +3,36 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useSession } from '../stores/session';
 import { useTheme } from '../theme';
+import accountScreens from './accountScreens';
 import authScreens from './authScreens';
+import bookingScreens from './bookingScreens';
+import communityScreens from './communityScreens';
 import garageScreens from './garageScreens';
+import identityScreens from './identityScreens';
+import navigationRef from './navigationRef';
+import notificationScreens from './notificationScreens';
+import offlineScreens from './offlineScreens';
+import partnerScreens from './partnerScreens';
+import passportScreens from './passportScreens';
 import RiderTabs from './RiderTabs';
+import SignedInServices from './SignedInServices';
+import travelScreens from './travelScreens';
 
 const Stack = createNativeStackNavigator();
 
-const SIGNED_IN_SCREENS = { Tabs: RiderTabs, ...garageScreens };
+const SIGNED_IN_SCREENS = {
+  Tabs: RiderTabs,
+  ...garageScreens,
+  ...accountScreens,
+  ...offlineScreens,
+  ...partnerScreens,
+  ...bookingScreens,
+  ...identityScreens,
+  ...notificationScreens,
+  ...passportScreens,
+  ...communityScreens,
+  ...travelScreens,
+};
 
 export default function RootNavigator() {
   const { colors, scheme } = useTheme();
@@ -28,6 +51,7 @@ export default function RootNavigator() {
   return (
     <NavigationContainer
       key={userId}
+      ref={navigationRef}
       theme={navigationTheme}
       initialState={initialState}
       documentTitle={{ enabled: false }}
@@ -37,6 +61,7 @@ export default function RootNavigator() {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      {userId && <SignedInServices />}
     </NavigationContainer>
   );
 }

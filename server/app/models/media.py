@@ -18,6 +18,10 @@ class MediaRole(StrEnum):
     BIKE_PHOTO = "bike_photo"
     BIKE_DOCUMENT = "bike_document"
     INVOICE = "invoice"
+    PARTNER_PHOTO = "partner_photo"
+    CLUB_LOGO = "club_logo"
+    POST_PHOTO = "post_photo"
+    CHECKIN_PHOTO = "checkin_photo"
 
 
 class Media(Record, table=True):

@@ -5,9 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.database import Database
 from app.resources import Resources
-from dev.seed import garages
+from dev.seed import bookings, clubs, garages, partners, passports, travel
 
-SEED_MODULES = [garages]
+SEED_MODULES = [garages, partners, bookings, clubs, travel, passports]
 TABLES_FILLED_BY_MIGRATIONS = {"alembic_version", "cities"}
 
 

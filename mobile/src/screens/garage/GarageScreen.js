@@ -8,6 +8,8 @@ import IconButton from '../../components/IconButton';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
+import NotificationBell from '../notifications/NotificationBell';
+import ConsoleEntry from '../partners/ConsoleEntry';
 
 export default function GarageScreen({ navigation }) {
   const { t } = useTranslation();
@@ -19,10 +21,14 @@ export default function GarageScreen({ navigation }) {
     <Screen
       isTab
       isScrollable={false}
+      toolbar={<ConsoleEntry />}
       title={t('garage.title')}
       subtitle={bikes.data && t('garage.bikeCount', { count: bikeCount })}
       actions={
-        bikeCount > 0 && <IconButton icon="plus" label={t('garage.add')} onPress={addBike} />
+        <>
+          <NotificationBell />
+          {bikeCount > 0 && <IconButton icon="plus" label={t('garage.add')} onPress={addBike} />}
+        </>
       }
     >
       <QueryList

@@ -1,0 +1,16 @@
+import BookingReminders from '../screens/bookings/BookingReminders';
+import NotificationListener from '../screens/notifications/NotificationListener';
+import PointsCelebration from '../screens/passport/PointsCelebration';
+import SessionRenewal from '../screens/settings/SessionRenewal';
+
+/** What runs beside every screen while a user is signed in. */
+export default function SignedInServices() {
+  return (
+    <>
+      <SessionRenewal />
+      <NotificationListener />
+      <BookingReminders />
+      <PointsCelebration />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export default function createPermissions() {
+  return { requestCamera: jest.fn(async () => true), openSettings: jest.fn() };
+}

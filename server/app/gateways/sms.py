@@ -1,0 +1,8 @@
+import httpx
+
+from app.settings import Settings
+
+
+class SmsClient:
+    def __init__(self, http_client: httpx.AsyncClient, settings: Settings) -> None:
+        self._http_client = http_client

@@ -1,0 +1,5 @@
+from app.gateways.mail import Mailer
+
+
+class PrintingMailer(Mailer):
+    pass

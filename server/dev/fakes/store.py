@@ -1,0 +1,5 @@
+from app.gateways.stores import ReceiptVerifier
+
+
+class FakeReceiptVerifier(ReceiptVerifier):
+    pass
