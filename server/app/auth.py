@@ -6,6 +6,8 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.dependencies import DatabaseSession, get_resources
+from app.errors import ForbiddenError
+from app.models.user import Role
 from app.services.auth_sessions import Principal, authenticate_token
 
 BearerCredentials = Annotated[
@@ -31,3 +33,12 @@ CurrentUser = Annotated[Principal, Depends(get_current_user)]
 # Holds no database connection. For routes that call a gateway, hash a password or process a file;
 # their services open short sessions of their own.
 DetachedUser = Annotated[Principal, Depends(get_detached_user)]
+
+
+async def get_operator_user(user: CurrentUser) -> Principal:
+    if user.role is not Role.OPERATOR:
+        raise ForbiddenError(f"This route requires role=operator; the user has role={user.role}.")
+    return user
+
+
+OperatorUser = Annotated[Principal, Depends(get_operator_user)]

@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { sendRequest } from './client';
 import { startSession } from '../stores/session';
 
@@ -9,4 +11,9 @@ export async function signUp(body) {
 /** @param {import('./schema').Credentials} body */
 export async function signIn(body) {
   startSession(await sendRequest('POST /auth/login', { body }));
+}
+
+/** `data` is a {@link import('./schema').UserPublic}. */
+export function useProfile() {
+  return useQuery({ queryKey: ['me'], queryFn: () => sendRequest('GET /me') });
 }

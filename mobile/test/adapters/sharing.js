@@ -1,3 +1,6 @@
 export default function createSharing() {
-  return {};
+  return {
+    downloadFile: jest.fn(async ({ name }) => `file:///cache/${name}`),
+    shareFile: jest.fn(async () => {}),
+  };
 }

@@ -30,11 +30,16 @@ class Credentials(RequestSchema):
 class UserPublic(Schema):
     id: UUID
     email: str | None
+    phone: str | None
+    has_password: bool
     name: str
     city_code: int
     city: str
     state: str
     role: Role
+    notifies_bookings: bool
+    notifies_clubs: bool
+    notifies_reminders: bool
 
 
 class SignInResult(Schema):

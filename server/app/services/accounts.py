@@ -6,12 +6,13 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import DomainError
+from app.clock import get_now
+from app.errors import DomainError, NotFoundError
 from app.models.city import City
 from app.models.user import User
 from app.resources import Resources
 from app.schemas.account import Credentials, Registration, SignInResult, UserPublic
-from app.services.auth_sessions import create_token
+from app.services.auth_sessions import create_token, revoke_user_sessions
 from app.services.cities import get_city
 from app.services.passwords import hash_password, verify_password
 from app.settings import Settings
@@ -58,7 +59,21 @@ async def sign_in_user(resources: Resources, credentials: Credentials) -> SignIn
 async def get_user_public(session: AsyncSession, user_id: UUID) -> UserPublic:
     statement = select(User, City).join(City).where(User.id == user_id)
     user, city = (await session.exec(statement)).one()
-    return UserPublic(**user.model_dump(), city=city.name, state=city.state)
+    return UserPublic(
+        **user.model_dump(),
+        has_password=user.password_hash is not None,
+        city=city.name,
+        state=city.state,
+    )
+
+
+async def suspend_user(session: AsyncSession, user_id: UUID) -> None:
+    """Hide the user, end their sessions and refuse their sign-ins."""
+    user = await session.get(User, user_id, with_for_update=True)
+    if user is None:
+        raise NotFoundError(f"user id={user_id} does not exist.")
+    user.suspended_at = user.suspended_at or get_now()
+    await revoke_user_sessions(session, user_id)
 
 
 async def _create_sign_in_result(

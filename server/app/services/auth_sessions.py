@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import get_now
 from app.errors import UnauthenticatedError
-from app.models.user import AuthSession, Role, User
+from app.models.user import IS_USER_VISIBLE, AuthSession, Role, User
 from app.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=60)
@@ -20,7 +20,7 @@ JWT_ALGORITHM = "HS256"
 _SELECT_SESSION_USER = (
     select(col(User.id), col(User.role))
     .join(AuthSession, col(AuthSession.user_id) == User.id)
-    .where(AuthSession.id == bindparam("auth_session_id"))
+    .where(AuthSession.id == bindparam("auth_session_id"), IS_USER_VISIBLE)
 )
 
 
@@ -61,3 +61,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 
 async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID) -> None:
     await session.exec(delete(AuthSession).where(col(AuthSession.id) == auth_session_id))
+
+
+async def revoke_user_sessions(session: AsyncSession, user_id: UUID) -> None:
+    await session.exec(delete(AuthSession).where(col(AuthSession.user_id) == user_id))
