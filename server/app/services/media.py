@@ -6,7 +6,7 @@ from functools import partial
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement, any_, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -24,7 +24,7 @@ ROLES_THAT_ACCEPT_PDF = {MediaRole.BIKE_DOCUMENT, MediaRole.INVOICE}
 
 _SELECT_BY_PARENTS = (
     select(Media)
-    .where(col(Media.parent_id).in_(bindparam("parent_ids")), Media.role == bindparam("role"))
+    .where(col(Media.parent_id) == any_(bindparam("parent_ids")), Media.role == bindparam("role"))
     .order_by(col(Media.position))
 )
 

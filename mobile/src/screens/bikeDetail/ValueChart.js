@@ -16,9 +16,10 @@ import { formatWholeMoney } from '../../utils/numbers';
 
 const PLOT_HEIGHT = 96;
 // The space that gifted-charts leaves above the plot.
-const PLOT_TOP = 10;
+const PLOT_TOP = 6;
+const LABEL_HEIGHT = 18;
 const Y_AXIS_WIDTH = 44;
-const X_AXIS_HEIGHT = 22;
+const X_AXIS_HEIGHT = 26;
 const EDGE_SPACING = 6;
 const MONTH_LABEL_WIDTH = 44;
 // The history takes this share of the width; the projected year is compressed into the rest.
@@ -74,8 +75,7 @@ function Plot({ quotes, projectedValue, width }) {
   }));
   const history = [
     ...points.slice(0, lastIndex).map((point) => ({ ...point, dataPointRadius: 3 })),
-    // The shaded area ends after the spacing of the last point.
-    { ...points[lastIndex], dataPointRadius: 5, spacing: 0 },
+    { ...points[lastIndex], dataPointRadius: 5 },
   ];
 
   return (
@@ -99,6 +99,8 @@ function Plot({ quotes, projectedValue, width }) {
           endOpacity={0.06}
           width={width}
           height={PLOT_HEIGHT}
+          // The shaded area ends at this mean spacing times the number of gaps.
+          spacing={xPositions[lastIndex] / lastIndex}
           initialSpacing={EDGE_SPACING}
           endSpacing={0}
           maxValue={step * SECTION_COUNT}
@@ -115,7 +117,7 @@ function Plot({ quotes, projectedValue, width }) {
       {Array.from({ length: SECTION_COUNT + 1 }, (_item, index) => (
         <AxisLabel
           key={index}
-          style={{ top: PLOT_TOP - 9 + PLOT_HEIGHT * (1 - index / SECTION_COUNT) }}
+          style={{ top: PLOT_TOP - LABEL_HEIGHT / 2 + PLOT_HEIGHT * (1 - index / SECTION_COUNT) }}
         >
           {formatAxisValue(minimum + index * step)}
         </AxisLabel>
@@ -149,8 +151,8 @@ function AxisLabel({ style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: PLOT_TOP + PLOT_HEIGHT + X_AXIS_HEIGHT, overflow: 'hidden' },
-  plot: { marginLeft: Y_AXIS_WIDTH, pointerEvents: 'none' },
+  chart: { height: PLOT_TOP + PLOT_HEIGHT + X_AXIS_HEIGHT },
+  plot: { flex: 1, marginLeft: Y_AXIS_WIDTH, overflow: 'hidden', pointerEvents: 'none' },
   label: { position: 'absolute', fontSize: 12 },
   monthLabel: { bottom: 0, width: MONTH_LABEL_WIDTH, textAlign: 'center' },
   projectionLabel: { bottom: 0, right: 0 },
