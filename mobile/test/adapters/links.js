@@ -1,3 +1,3 @@
 export default function createLinks() {
-  return {};
+  return { openUrl: jest.fn(async () => {}), openInBrowser: jest.fn(async () => {}) };
 }
