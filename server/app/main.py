@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import Lifespan
 
 from app.error_handlers import register_error_handlers
+from app.events.listener import run_listener
 from app.gateways import Gateways, create_gateways
 from app.jobs import run_scheduler
 from app.logs import configure_logging
@@ -27,6 +28,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(resources.database.close)
             stack.push_async_callback(gateways.http_client.aclose)
+            database_url = settings.database_url.get_secret_value()
+            await stack.enter_async_context(run_listener(database_url, resources.event_hub))
             if settings.jobs_enabled:
                 await stack.enter_async_context(run_scheduler(resources))
             yield

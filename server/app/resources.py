@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from app.database import Database
+from app.events.hub import EventHub
 from app.gateways import Gateways
 from app.media_storage import MediaStorage
 from app.settings import Settings
@@ -14,7 +15,10 @@ class Resources:
     gateways: Gateways
     database: Database
     media_storage: MediaStorage
+    event_hub: EventHub
 
 
 def create_resources(settings: Settings, gateways: Gateways) -> Resources:
-    return Resources(settings, gateways, Database(settings), MediaStorage(settings.media_directory))
+    return Resources(
+        settings, gateways, Database(settings), MediaStorage(settings.media_directory), EventHub()
+    )

@@ -7,10 +7,15 @@ import { initReactI18next } from 'react-i18next';
 import en from './en';
 import ptBR from './pt-BR';
 
-/** Each feature lists its own error codes; translateError looks them up in one table. */
+function mergeSections(features, sectionName) {
+  return Object.assign({}, ...Object.values(features).map((feature) => feature[sectionName]));
+}
+
+/** Each feature lists its own error codes and notification kinds, which merge into one table each. */
 function buildCatalogue(features) {
-  const errors = Object.assign({}, ...Object.values(features).map((feature) => feature.errors));
-  return { translation: { ...features, errors } };
+  const errors = mergeSections(features, 'errors');
+  const notificationKinds = mergeSections(features, 'notifications');
+  return { translation: { ...features, errors, notificationKinds } };
 }
 
 const i18n = createInstance();

@@ -1,0 +1,1 @@
+"""Delivery of events from PostgreSQL NOTIFY to the WebSockets of one worker."""
