@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Index, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
@@ -43,4 +43,10 @@ class MaintenanceEntry(Record, table=True):
     # Null when the rider did the work.
     workshop_name: str | None = None
     notes: str = ""
+    # The booking whose completion wrote this entry.
+    booking_id: UUID | None = Field(
+        default=None, foreign_key="bookings.id", ondelete="SET NULL", unique=True
+    )
+    # True while the types, date and km are the ones that the workshop recorded.
+    is_verified: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     updated_at: dt.datetime = Field(default_factory=get_now, sa_type=INSTANT)
