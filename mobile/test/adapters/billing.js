@@ -1,3 +1,11 @@
+import { createFakeBilling } from '../fakeBilling';
+
 export default function createBilling() {
-  return {};
+  const { getPlan, purchase, restore, manage } = createFakeBilling();
+  return {
+    getPlan: jest.fn(getPlan),
+    purchase: jest.fn(purchase),
+    restore: jest.fn(restore),
+    manage: jest.fn(manage),
+  };
 }
