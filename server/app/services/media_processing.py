@@ -2,6 +2,7 @@
 
 import io
 from dataclasses import dataclass
+from pathlib import Path
 from typing import BinaryIO
 
 import filetype
@@ -51,6 +52,14 @@ def process_file(file: BinaryIO) -> ProcessedFile:
     if mime_type not in IMAGE_MIME_TYPES:
         raise UnsupportedFileError(f"file has type={mime_type}; expected JPEG, PNG, WebP or PDF.")
     return encode_image(_limit_short_side(decode_image(content), SHORT_SIDE_PIXELS))
+
+
+def crop_to_fill(path: Path, size: tuple[int, int]) -> ProcessedFile | None:
+    """Centre-crop and scale the stored image at path to size; return None if it has that size."""
+    with Image.open(path) as image:
+        if image.size == size:
+            return None
+        return encode_image(ImageOps.fit(image, size, Image.Resampling.LANCZOS))
 
 
 def encode_image(image: Image.Image) -> ProcessedFile:
