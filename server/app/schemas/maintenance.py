@@ -56,6 +56,8 @@ class MaintenancePublic(Schema):
     cost_brl: Decimal | None
     workshop_name: str | None
     notes: str
+    booking_id: UUID | None
+    is_verified: bool
     created_at: dt.datetime
     updated_at: dt.datetime
     attachments: list[MediaPublic] = []

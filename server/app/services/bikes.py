@@ -9,11 +9,13 @@ from app.clock import get_today
 from app.errors import DomainError, IdConflictError
 from app.media_storage import MediaStorage
 from app.models.bike import Bike, OdometerReading
+from app.models.booking import OPEN_STATUSES, Booking
 from app.models.fipe import FipeVehicle
 from app.models.maintenance import MaintenanceEntry
 from app.models.media import Media, MediaRole
 from app.models.user import User
 from app.schemas.bike import BikeCreate, BikePublic, BikeUpdate
+from app.services.achievements import Activity, record_activity
 from app.services.bike_access import get_own_bike
 from app.services.fipe_quotes import get_latest_quotes
 from app.services.health_score import compute_health
@@ -30,6 +32,11 @@ class PlateTakenError(DomainError):
 
 class BikeLimitError(DomainError):
     code = "bike_limit"
+    status_code = 409
+
+
+class BikeHasOpenBookingError(DomainError):
+    code = "bike_has_open_booking"
     status_code = 409
 
 
@@ -70,6 +77,7 @@ async def create_bike(session: AsyncSession, owner_id: UUID, request: BikeCreate
     session.add(OdometerReading(bike_id=bike.id, date=bike.current_km_date, km=bike.current_km))
     await recompute_bike(session, bike)
     await attach_media(session, owner_id, MediaRole.BIKE_PHOTO, bike.id, request.photo_ids)
+    await record_activity(session, owner_id, Activity.BIKE_ADDED)
     return await _build_public_bike(session, bike)
 
 
@@ -90,6 +98,11 @@ async def delete_bike(
     session: AsyncSession, storage: MediaStorage, owner_id: UUID, bike_id: UUID
 ) -> None:
     bike = await get_own_bike(session, owner_id, bike_id, for_update=True)
+    open_booking_statement = select(Booking.id).where(
+        Booking.bike_id == bike.id, col(Booking.status).in_(OPEN_STATUSES)
+    )
+    if booking_id := (await session.exec(open_booking_statement)).first():
+        raise BikeHasOpenBookingError(f"The bike has an open booking with id={booking_id}.")
     entry_ids = select(MaintenanceEntry.id).where(MaintenanceEntry.bike_id == bike.id)
     is_bike_file = (col(Media.parent_id) == bike.id) | col(Media.parent_id).in_(entry_ids)
     await delete_media(session, storage, (col(Media.owner_id) == owner_id) & is_bike_file)

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import date
 from decimal import Decimal
 from uuid import UUID, uuid4
 
@@ -29,6 +30,7 @@ from app.services.media import (
     replace_media,
 )
 from app.services.odometer import recompute_bike
+from app.services.points import PointReason, award_points
 
 NEWEST_FIRST = Keyset(
     MaintenanceEntry.date, MaintenanceEntry.km, MaintenanceEntry.created_at, MaintenanceEntry.id
@@ -78,6 +80,7 @@ async def create_entry(
         )
         await save_entry(session, bike, entry)
         await attach_media(session, owner_id, MediaRole.INVOICE, entry.id, request.attachment_ids)
+        await award_points(session, owner_id, PointReason.MAINTENANCE_LOGGED, entry.id)
     return await _build_public_entry(session, entry)
 
 
@@ -91,7 +94,10 @@ async def update_entry(
     bike, entry = await get_own_record(
         session, owner_id, MaintenanceEntry, entry_id, for_update=True
     )
+    previous_values = _get_verified_values(entry)
     entry.sqlmodel_update(request.get_changes(exclude={"attachment_ids"}))
+    if _get_verified_values(entry) != previous_values:
+        entry.is_verified = False
     entry.updated_at = get_now()
     await save_entry(session, bike, entry)
     if "attachment_ids" in request.model_fields_set:
@@ -135,6 +141,10 @@ async def build_public_entries(
 
 async def _build_public_entry(session: AsyncSession, entry: MaintenanceEntry) -> MaintenancePublic:
     return (await build_public_entries(session, [entry]))[0]
+
+
+def _get_verified_values(entry: MaintenanceEntry) -> tuple[set[MaintenanceType], date, int]:
+    return {entry.type, *entry.additional_types}, entry.date, entry.km
 
 
 def _match_entries(bike_id: UUID, maintenance_type: MaintenanceType | None) -> ColumnElement[bool]:
