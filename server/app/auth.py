@@ -5,10 +5,11 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from app.dependencies import DatabaseSession, get_resources
+from app.dependencies import AppResources, DatabaseSession, get_resources
 from app.errors import ForbiddenError
 from app.models.user import Role
 from app.services.auth_sessions import Principal, authenticate_token
+from app.services.identity_checks import require_confirmed_session
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -41,4 +42,17 @@ async def get_operator_user(user: CurrentUser) -> Principal:
     return user
 
 
+async def get_confirmed_user(user: DetachedUser, resources: AppResources) -> Principal:
+    await require_confirmed_session(resources, user)
+    return user
+
+
+async def get_client_ip_address(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
 OperatorUser = Annotated[Principal, Depends(get_operator_user)]
+# A DetachedUser who recently proved their identity again.
+ConfirmedUser = Annotated[Principal, Depends(get_confirmed_user)]
+# Uvicorn takes it from X-Forwarded-For when the proxy is in FORWARDED_ALLOW_IPS.
+ClientIpAddress = Annotated[str, Depends(get_client_ip_address)]

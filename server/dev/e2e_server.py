@@ -10,6 +10,7 @@ from pydantic import SecretStr
 
 from app.main import create_app
 from dev.databases import add_database_suffix, drop_database
+from dev.fakes.outbox import get_latest_message
 from dev.main import create_development_gateways
 from dev.prepare import prepare_database_or_exit
 from dev.settings import DevelopmentSettings
@@ -27,6 +28,8 @@ def serve_api(port: int) -> None:
         )
         prepare_database_or_exit(settings)
         app = create_app(settings, create_development_gateways(settings))
+        # Lets a test read the code that a rider would receive: ?recipient=<phone or e-mail>.
+        app.add_api_route("/dev/latest-message", get_latest_message)
         uvicorn.run(app, host="127.0.0.1", port=port, log_level="warning")
 
 

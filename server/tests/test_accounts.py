@@ -1,7 +1,11 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
+from app.jobs import clean_credentials
+from app.services.accounts import suspend_user
+from tests.account_support import count_rows, post_login
 from tests.support import PASSWORD, build_registration, get_error, get_json, sign_up
 
 
@@ -63,3 +67,53 @@ async def test_token_expires_after_60_days(rider, clock):
 async def test_sign_out_revokes_the_token(rider):
     await rider.post("/auth/logout")
     assert (await rider.get("/me")).status_code == 401
+
+
+async def test_renewed_token_lasts_60_more_days(rider, clock):
+    clock.shift(timedelta(days=59))
+    token = get_json(await rider.post("/auth/renew"))["token"]
+    clock.shift(timedelta(days=59))
+    assert (await rider.get("/me", headers={"Authorization": f"Bearer {token}"})).is_success
+
+
+async def test_sign_out_also_revokes_a_renewed_token(rider):
+    token = get_json(await rider.post("/auth/renew"))["token"]
+    await rider.post("/auth/logout")
+    assert (await rider.get("/me", headers={"Authorization": f"Bearer {token}"})).status_code == 401
+
+
+async def test_cleanup_deletes_only_expired_sessions(rider, other_rider, resources, clock):
+    clock.shift(timedelta(days=59))
+    await rider.post("/auth/renew")
+    clock.shift(timedelta(days=2))
+    await clean_credentials.run_job(resources)
+    assert await count_rows(resources, "auth_sessions") == 1
+
+
+async def test_profile_update_changes_only_the_given_fields(rider):
+    await rider.patch("/me", json={"cityCode": 4314902, "notifiesClubs": False})
+    changes = {"cityCode": 4314902, "city": "Porto Alegre", "state": "RS", "notifiesClubs": False}
+    assert get_json(await rider.get("/me")) == rider.user | changes
+
+
+@pytest.mark.parametrize(
+    "fields", [{"name": None}, {"cityCode": 1234567}, {"role": "operator"}, {"email": "a@b.com"}]
+)
+async def test_profile_update_names_the_invalid_field(rider, fields):
+    assert get_json(await rider.patch("/me", json=fields), 422)["params"]["fields"] == list(fields)
+
+
+@pytest.fixture
+async def suspended_rider(rider, resources):
+    async with resources.database.open_transaction() as session:
+        await suspend_user(session, UUID(rider.user["id"]))
+    return rider
+
+
+async def test_suspension_revokes_the_token(suspended_rider):
+    assert (await suspended_rider.get("/me")).status_code == 401
+
+
+async def test_suspended_user_cannot_sign_in(client, suspended_rider):
+    response = await post_login(client, suspended_rider.user["email"])
+    assert get_error(response) == (403, "account_suspended")

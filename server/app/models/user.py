@@ -48,3 +48,4 @@ class AuthSession(Record, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     expires_at: datetime = Field(sa_type=INSTANT)
+    identity_confirmed_at: datetime | None = Field(default=None, sa_type=INSTANT)

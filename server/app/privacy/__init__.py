@@ -13,6 +13,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import Table as SqlTable
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -40,6 +41,10 @@ class TableRule:
     # {column name: value} for rows that outlive the user.
     anonymized_values: Mapping[str, Any] = field(default_factory=dict)
     erase: UserHook | None = None
+
+    @property
+    def table(self) -> SqlTable:
+        return self.model.metadata.tables[str(self.model.__tablename__)]
 
 
 def match_column(*user_columns: Any) -> UserMatcher:

@@ -1,17 +1,18 @@
 """Bearer tokens and the revocable session rows that they name."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam
-from sqlmodel import col, delete, select
+from sqlalchemy import ColumnElement, bindparam
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import get_now
 from app.errors import UnauthenticatedError
 from app.models.user import IS_USER_VISIBLE, AuthSession, Role, User
+from app.services.events import close_sockets
 from app.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=60)
@@ -36,8 +37,15 @@ class Principal:
 async def create_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
     auth_session = AuthSession(user_id=user_id, expires_at=get_now() + SESSION_LIFETIME)
     session.add(auth_session)
-    claims = {"sub": str(user_id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    return _encode_token(settings, user_id, auth_session.id, auth_session.expires_at)
+
+
+async def renew_token(session: AsyncSession, settings: Settings, user: Principal) -> str:
+    """Extend the session. The previous token stays valid, so a lost response is harmless."""
+    expires_at = get_now() + SESSION_LIFETIME
+    is_current = col(AuthSession.id) == user.auth_session_id
+    await session.exec(update(AuthSession).where(is_current).values(expires_at=expires_at))
+    return _encode_token(settings, user.id, user.auth_session_id, expires_at)
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
@@ -60,8 +68,27 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 
 
 async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID) -> None:
-    await session.exec(delete(AuthSession).where(col(AuthSession.id) == auth_session_id))
+    await _revoke_sessions(session, col(AuthSession.id) == auth_session_id)
 
 
-async def revoke_user_sessions(session: AsyncSession, user_id: UUID) -> None:
-    await session.exec(delete(AuthSession).where(col(AuthSession.user_id) == user_id))
+async def revoke_user_sessions(
+    session: AsyncSession, user_id: UUID, kept_session_id: UUID | None = None
+) -> None:
+    condition = (col(AuthSession.user_id) == user_id) & (col(AuthSession.id) != kept_session_id)
+    await _revoke_sessions(session, condition)
+
+
+async def revoke_expired_sessions(session: AsyncSession) -> None:
+    await _revoke_sessions(session, col(AuthSession.expires_at) < get_now())
+
+
+async def _revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    result = await session.exec(delete(AuthSession).where(condition).returning(col(AuthSession.id)))
+    await close_sockets(session, result.scalars().all())
+
+
+def _encode_token(
+    settings: Settings, user_id: UUID, auth_session_id: UUID, expires_at: datetime
+) -> str:
+    claims = {"sub": str(user_id), "sid": str(auth_session_id), "exp": expires_at}
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)

@@ -4,7 +4,7 @@ from datetime import datetime
 
 from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import get_now
@@ -34,6 +34,14 @@ async def try_increment_counter(
         )
     )
     return (await session.exec(statement)).rowcount == 1
+
+
+async def decrement_counter(session: AsyncSession, key: str) -> None:
+    """Take back one use of key. Taking back the only use also closes the window."""
+    count = col(RateLimitCounter.count)
+    expires_at = case((count <= 1, get_now()), else_=RateLimitCounter.expires_at)
+    statement = update(RateLimitCounter).where(col(RateLimitCounter.key) == key, count > 0)
+    await session.exec(statement.values(count=count - 1, expires_at=expires_at))
 
 
 async def delete_expired_counters(session: AsyncSession) -> None:

@@ -1,5 +1,6 @@
-from app.gateways.mail import Mailer
+from dev.fakes.outbox import record_message
 
 
-class PrintingMailer(Mailer):
-    pass
+class PrintingMailer:
+    async def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        record_message("E-mail", recipient, f"{subject}\n{body}")
