@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import maps from '../maps';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({
   expoConfig: {
     plugins: ['expo-localization', ['react-native-maps', { androidGoogleMapsApiKey: 'key' }]],

@@ -45,8 +45,10 @@ BikeCount = Annotated[int, Field(ge=1, le=50)]
 
 
 class PartnerSearch(Schema):
-    lat: Latitude
-    lng: Longitude
+    """Without lat and lng, the search starts at the centre of the user's city."""
+
+    lat: Latitude | None = None
+    lng: Longitude | None = None
     query: SearchText = ""
     category: PartnerCategory | None = None
     maintenance_type: MaintenanceType | None = None
@@ -55,8 +57,9 @@ class PartnerSearch(Schema):
 class PartnerLocation(RequestSchema):
     address: Address
     city_code: CityCode
-    lat: Latitude
-    lng: Longitude
+    # The bounding box of Brazil and its islands.
+    lat: Annotated[float, Field(ge=-34, le=6)]
+    lng: Annotated[float, Field(ge=-74, le=-28)]
 
 
 class PartnerApplication(RequestSchema):
