@@ -9,6 +9,7 @@ if (!apiUrl) {
 }
 
 const adapters = createDeviceAdapters();
+adapters.crashReports.start(process.env.EXPO_PUBLIC_SENTRY_DSN);
 adapters.splashScreen.keepVisible();
 
 registerRootComponent(function Root() {

@@ -1,1 +1,4 @@
-export { default } from '@guidao/mobile/adapters/crashReports';
+export default {
+  /** Logs like an uncaught error, so that it fails a Playwright test. */
+  reportError: (error) => window.reportError(error),
+};

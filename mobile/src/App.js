@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { setApiUrl } from './api/client';
 import createQueryClient from './api/createQueryClient';
+import ErrorBoundary from './components/ErrorBoundary';
 import OverlayHost from './components/OverlayHost';
 import { AdaptersContext } from './hooks/useAdapters';
 import useStartup from './hooks/useStartup';
@@ -33,7 +34,12 @@ export default function App({ adapters, apiUrl, children = <RootNavigator /> }) 
           <AdaptersContext value={adapters}>
             <QueryClientProvider client={queryClient}>
               <ThemeProvider>
-                <OverlayHost>{children}</OverlayHost>
+                <ErrorBoundary
+                  onError={adapters.crashReports.reportError}
+                  onCrashLoop={() => queryClient.clear()}
+                >
+                  <OverlayHost>{children}</OverlayHost>
+                </ErrorBoundary>
               </ThemeProvider>
             </QueryClientProvider>
           </AdaptersContext>

@@ -1,11 +1,15 @@
-import { create as createAxios } from 'axios';
+import { AxiosError, create as createAxios, isCancel } from 'axios';
 
 import ApiError from './ApiError';
+import { useConnection } from '../stores/connection';
 import { endSession, useSession } from '../stores/session';
 
 const TIMEOUT_MS = 15_000;
 
-export const httpClient = createAxios({ timeout: TIMEOUT_MS });
+export const httpClient = createAxios({
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 export function setApiUrl(apiUrl) {
   httpClient.defaults.baseURL = apiUrl.replace(/\/$/, '');
@@ -37,8 +41,10 @@ export async function sendRequest(route, { path = {}, query, body, headers, ...o
       headers: { ...buildAuthHeaders(token), ...headers },
       ...options,
     });
+    recordReachability(true);
     return response.data;
   } catch (cause) {
+    if (!isCancel(cause)) recordReachability(Boolean(cause.response));
     const error = convertError(cause, route);
     // A late 401 for an earlier token must not end a newer session.
     if (error.code === 'unauthenticated' && token && token === useSession.getState().token) {
@@ -48,8 +54,16 @@ export async function sendRequest(route, { path = {}, query, body, headers, ...o
   }
 }
 
-function convertError({ response, message }, route) {
-  if (!response) return new ApiError({ code: 'network', message: `${route} failed: ${message}` });
+function recordReachability(isServerReachable) {
+  if (isServerReachable === useConnection.getState().isServerReachable) return;
+  useConnection.setState({ isServerReachable });
+}
+
+function convertError({ code, response, message }, route) {
+  if (!response) {
+    const params = { isTimeout: code === AxiosError.ETIMEDOUT };
+    return new ApiError({ code: 'network', message: `${route} failed: ${message}`, params });
+  }
   const { status, data } = response;
   if (data?.code) return new ApiError({ ...data, status });
   // A proxy answered in place of the API.

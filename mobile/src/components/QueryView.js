@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
+import SlowRequestNotice from './SlowRequestNotice';
+import Stack from './Stack';
 import { translateError } from '../i18n/translateError';
 
 /**
@@ -15,7 +17,14 @@ export default function QueryView({ query, skeletonHeights, children }) {
     return <EmptyState icon="magnify-close" tone="neutral" title={t('errors.not_found')} />;
   }
   if (query.data !== undefined) return children(query.data);
-  if (query.isFetching || !query.isError) return <Skeleton heights={skeletonHeights} />;
+  if (query.isFetching || !query.isError) {
+    return (
+      <Stack>
+        <SlowRequestNotice hasSpinner />
+        <Skeleton heights={skeletonHeights} />
+      </Stack>
+    );
+  }
   return (
     <EmptyState
       icon={query.error.code === 'network' ? 'cloud-off-outline' : 'alert-circle-outline'}

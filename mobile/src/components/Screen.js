@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing, ThemeProvider, useTheme } from '../theme';
 import ScreenHeader from './ScreenHeader';
+import SyncIndicator from './SyncIndicator';
 import usePullToRefresh from './usePullToRefresh';
 import { GRADIENT } from '../theme/colors';
 
@@ -37,6 +38,7 @@ function ScreenFrame({
   toolbar,
   footer,
   isScrollable = true,
+  showsSyncStatus = true,
   onRefresh,
   children,
   ...headerProps
@@ -61,6 +63,7 @@ function ScreenFrame({
       {headerProps.title !== undefined && (
         <View style={styles.top}>
           <ScreenHeader {...headerProps} />
+          {showsSyncStatus && <SyncIndicator />}
           {toolbar}
         </View>
       )}

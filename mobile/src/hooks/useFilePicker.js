@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import useAdapters from './useAdapters';
-import { chooseAction, confirmAction, showToast } from '../stores/overlays';
+import usePermission from './usePermission';
+import { chooseAction, showToast } from '../stores/overlays';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
@@ -11,18 +12,8 @@ const MAX_FILE_BYTES = 10 * 1024 * 1024;
  */
 export default function useFilePicker() {
   const { t } = useTranslation();
-  const { ids, permissions, pickers } = useAdapters();
-
-  async function takePhoto() {
-    if (await permissions.requestCamera()) return pickers.takePhoto();
-    const opensSettings = await confirmAction({
-      title: t('media.cameraDeniedTitle'),
-      message: t('media.cameraDeniedMessage'),
-      confirmLabel: t('common.openSettings'),
-    });
-    if (opensSettings) await permissions.openSettings();
-    return [];
-  }
+  const { ids, pickers } = useAdapters();
+  const cameraPermission = usePermission('camera');
 
   async function pickFromSource(maxCount, acceptsPdf) {
     const source = await chooseAction({
@@ -33,7 +24,7 @@ export default function useFilePicker() {
         acceptsPdf && { value: 'files', icon: 'file-document-outline', label: t('media.files') },
       ],
     });
-    if (source === 'camera') return takePhoto();
+    if (source === 'camera') return (await cameraPermission.request()) ? pickers.takePhoto() : [];
     if (source === 'gallery') return pickers.pickPhotos(maxCount);
     if (source === 'files') return pickers.pickDocuments();
     return [];

@@ -4,34 +4,42 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { applyLanguage } from '../i18n';
+import followSession from '../offline/followSession';
+import useReconnection from '../offline/useReconnection';
 import { usePreferences } from '../stores/preferences';
-import { persistSession, restoreSession, useSession } from '../stores/session';
+import { persistSession, restoreSession } from '../stores/session';
 import { FONT_FILES } from '../theme/fonts';
 
 /** Loads the fonts and the persisted state, and returns whether the first screen can render. */
-export default function useStartup({ locale, secureStore }, queryClient) {
+export default function useStartup(adapters, queryClient) {
+  const { locale, network, secureStore } = adapters;
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const [isRestored, setIsRestored] = useState(false);
   const language = usePreferences((preferences) => preferences.language);
+  useReconnection(network, queryClient);
 
   useEffect(() => {
-    Promise.all([restoreSession(secureStore), usePreferences.persist.rehydrate()]).then(() =>
-      setIsRestored(true),
-    );
-    return persistSession(secureStore);
-  }, [secureStore]);
+    let isMounted = true;
+    let userData;
+    async function restoreState() {
+      await Promise.all([restoreSession(adapters.secureStore), usePreferences.persist.rehydrate()]);
+      if (!isMounted) return;
+      userData = followSession(adapters, queryClient);
+      await userData.loading;
+      setIsRestored(true);
+    }
+    restoreState();
+    return () => {
+      isMounted = false;
+      userData?.stop();
+    };
+  }, [adapters, queryClient]);
+
+  useEffect(() => persistSession(secureStore), [secureStore]);
 
   useEffect(() => {
     applyLanguage(language, locale.getLanguageCode());
   }, [language, locale]);
-
-  useEffect(
-    () =>
-      useSession.subscribe((session, previous) => {
-        if (previous.userId && session.userId !== previous.userId) queryClient.clear();
-      }),
-    [queryClient],
-  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>

@@ -1,3 +1,3 @@
 export default function createCrashReports() {
-  return {};
+  return { reportError: jest.fn() };
 }

@@ -1,3 +1,8 @@
+/** Every permission is granted. Override getStatus and request for another state. */
 export default function createPermissions() {
-  return { requestCamera: jest.fn(async () => true), openSettings: jest.fn() };
+  return {
+    getStatus: jest.fn(async () => 'granted'),
+    request: jest.fn(async () => 'granted'),
+    openSettings: jest.fn(async () => {}),
+  };
 }

@@ -1,18 +1,21 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import useAdapters from '../../hooks/useAdapters';
 import { translateError } from '../../i18n/translateError';
-import { confirmAction } from '../../stores/overlays';
+import { confirmAction, useOverlays } from '../../stores/overlays';
 import Button from '../Button';
 import Screen from '../Screen';
+import SlowRequestNotice from '../SlowRequestNotice';
 import Stack from '../Stack';
 import FieldError from './FieldError';
 
 /**
  * A Screen around a useZodForm. `onSubmit(values)` saves and navigates; if it rejects, the input
  * stays and the error shows beside the field that `errorFields[code]` names, or above the button.
+ * `initialError` is shown the same way when the form opens.
  * Leaving a changed form asks first, unless `confirmsDiscard` is false.
  * `children` may be a function of `submit`, for a field whose return key submits.
  */
@@ -20,6 +23,7 @@ export default function FormScreen({
   form,
   onSubmit,
   errorFields = {},
+  initialError,
   submitLabel,
   submitVariant,
   confirmsDiscard = true,
@@ -36,6 +40,11 @@ export default function FormScreen({
     form.setError(name, { type: 'server', message, params: error.params }, { shouldFocus: true });
     haptics.playError();
   }
+
+  const showInitialError = useEffectEvent(() => initialError && showError(initialError));
+  useEffect(() => {
+    showInitialError();
+  }, []);
 
   async function saveValues(values) {
     try {
@@ -68,9 +77,11 @@ export default function FormScreen({
 
 function SubmitBar(buttonProps) {
   const { errors, isSubmitting } = useFormState();
+  const hasDialog = useOverlays((overlays) => Boolean(overlays.dialog));
   return (
     <>
       <FieldError error={errors.root?.server} />
+      {isSubmitting && !hasDialog && <SlowRequestNotice />}
       <Button isLoading={isSubmitting} {...buttonProps} />
     </>
   );

@@ -17,9 +17,6 @@ export default {
   unreadable: 'Could not read the image {{name}}.',
   tooMany_one: 'There was room for {{count}} more file. The others were left out.',
   tooMany_other: 'There was room for {{count}} more files. The others were left out.',
-  cameraDeniedTitle: 'No camera permission',
-  cameraDeniedMessage:
-    'You can still choose from the gallery. To take photos, allow the camera in Settings.',
   downloadFailed: 'Could not open the file',
   pdfReady: 'PDF ready to open',
   openPdf: 'Open PDF',

@@ -17,9 +17,6 @@ export default {
   unreadable: 'Não deu para ler a imagem {{name}}.',
   tooMany_one: 'Só cabia mais {{count}} arquivo. Os outros ficaram de fora.',
   tooMany_other: 'Só cabiam mais {{count}} arquivos. Os outros ficaram de fora.',
-  cameraDeniedTitle: 'Câmera sem permissão',
-  cameraDeniedMessage:
-    'Você ainda pode escolher da galeria. Para fotografar, libere a câmera nos ajustes.',
   downloadFailed: 'Não deu para abrir o arquivo',
   pdfReady: 'PDF pronto para abrir',
   openPdf: 'Abrir PDF',
