@@ -5,6 +5,8 @@ import { sendRequest } from './client';
 import { uploadFiles } from './media';
 import usePagedQuery from './usePagedQuery';
 import useAdapters from '../hooks/useAdapters';
+import useRecordId from '../hooks/useRecordId';
+import useEnqueue from '../offline/useEnqueue';
 
 const buildListKey = (bikeId) => [...BIKES_KEY, bikeId, 'entries'];
 const buildEntryKey = (bikeId, entryId) => [...BIKES_KEY, bikeId, 'entry', entryId];
@@ -44,26 +46,42 @@ export function useEntry(bikeId, entryId) {
   });
 }
 
-/** Creates an entry, or updates the one with `entryId`. */
-export function useSaveEntry(bikeId, entryId) {
+/**
+ * Returns saveEntry(fields), which resolves to `{ isSent }`. A stored `entry` is updated directly;
+ * a queued one, or a new one when `entry` is undefined, goes through the upload queue.
+ */
+export function useSaveEntry(bikeId, entry) {
   const queryClient = useQueryClient();
   const { uploads } = useAdapters();
-  return useMutation({
-    /** @param {import('./schema').MaintenanceCreate & { attachments: object[] }} entry */
-    async mutationFn({ id, attachments, ...fields }) {
-      const body = { ...fields, attachmentIds: await uploadFiles(uploads, attachments) };
-      return entryId
-        ? sendRequest('PATCH /maintenance/{entryId}', { path: { entryId }, body })
-        : sendRequest('POST /bikes/{bikeId}/maintenance', {
-            path: { bikeId },
-            body: { ...body, id },
-          });
-    },
-    onSuccess(entry) {
-      queryClient.setQueryData(buildEntryKey(bikeId, entry.id), entry);
-      refreshBikes(queryClient);
-    },
-  });
+  const enqueue = useEnqueue();
+  const newEntryId = useRecordId();
+  const entryId = entry?.id ?? newEntryId;
+  const update = { route: 'PATCH /maintenance/{entryId}', path: { entryId } };
+
+  async function updateEntry({ attachments, ...fields }) {
+    const body = { ...fields, attachmentIds: await uploadFiles(uploads, attachments) };
+    const savedEntry = await sendRequest(update.route, { path: update.path, body });
+    queryClient.setQueryData(buildEntryKey(bikeId, entryId), savedEntry);
+    refreshBikes(queryClient);
+    return { isSent: true };
+  }
+
+  function enqueueEntry({ attachments, ...body }) {
+    return enqueue({
+      kind: 'entry',
+      id: entryId,
+      route: 'POST /bikes/{bikeId}/maintenance',
+      path: { bikeId },
+      body,
+      files: attachments,
+      filesField: 'attachmentIds',
+      update: entry?.queuedItem && update,
+      invalidates: [BIKES_KEY],
+      editRoute: { name: 'EntryForm', params: { bikeId } },
+    });
+  }
+
+  return entry && !entry.queuedItem ? updateEntry : enqueueEntry;
 }
 
 export function useDeleteEntry(bikeId, entryId) {

@@ -1,1 +1,3 @@
-export default {};
+import SyncScreen from '../screens/sync/SyncScreen';
+
+export default { Sync: SyncScreen };

@@ -110,21 +110,26 @@ export default class UploadQueue {
     this.sendNextItem();
   }
 
-  /** Sends one item now, even a rejected one. Resolves to the outcome of attemptItem. */
-  async retry(itemId) {
-    this.abortAttempt(itemId);
-    const item = { ...this.items.get(itemId), error: null };
-    this.items.set(itemId, item);
-    return this.attemptItem(item);
+  /** Tries every item once, rejected ones too. Rejects at the first transient failure. */
+  async retryAll() {
+    for (const itemId of [...this.items.keys()]) {
+      if (!this.isOpen || !this.items.has(itemId) || this.attempts.has(itemId)) continue;
+      this.items.set(itemId, { ...this.items.get(itemId), error: null });
+      const { failure } = await this.attemptItem(this.items.get(itemId));
+      if (failure) throw failure;
+    }
   }
 
+  /** Resolves to false when the item has been sent meanwhile. */
   async discard(itemId) {
     const item = this.items.get(itemId);
-    if (!item) return;
+    if (!item) return false;
     this.abortAttempt(itemId);
     await this.removeItem(itemId);
+    // An attempt whose response was lost has created the record, which the lists must then show.
     this.refetchQueries(item);
     this.sendNextItem();
+    return true;
   }
 
   /** Deletes every item and file of the user. */
@@ -185,7 +190,7 @@ export default class UploadQueue {
     }
   }
 
-  /** Resolves to `{ isSent, record }`, `{ rejection }` or `{ failure }`. It never rejects. */
+  /** Resolves to `{ isSent, record }`, `{ rejection }`, `{ failure }`, or `{}` when aborted. */
   async attemptItem(item) {
     const attempt = { controller: new AbortController(), progress: {} };
     const { signal } = attempt.controller;
@@ -207,7 +212,7 @@ export default class UploadQueue {
       this.completeItem(item, signal);
       return { isSent: true, record };
     } catch (error) {
-      return signal.aborted ? { failure: error } : this.recordFailure(item, error);
+      return signal.aborted ? {} : this.recordFailure(item, error);
     }
   }
 

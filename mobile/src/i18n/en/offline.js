@@ -27,6 +27,7 @@ export default {
   discardTitle: 'Discard this record?',
   discardMessage: 'What has not been sent will be deleted from this phone, with its files.',
   discarded: 'Record discarded',
+  alreadySent: 'This record has just been sent. You can delete it from its list.',
   emptyTitle: 'Everything is sent',
   emptyMessage:
     'With no signal you can still log maintenance, km and check-ins. They wait here until the connection returns.',

@@ -27,6 +27,7 @@ export default {
   discardTitle: 'Descartar registro?',
   discardMessage: 'O que ainda não foi enviado será apagado deste celular, com os anexos.',
   discarded: 'Registro descartado',
+  alreadySent: 'Este registro acabou de ser enviado. Você pode excluí-lo pela lista.',
   emptyTitle: 'Tudo enviado',
   emptyMessage:
     'Sem sinal, você ainda registra manutenção, km e check-ins. Eles esperam aqui até a conexão voltar.',

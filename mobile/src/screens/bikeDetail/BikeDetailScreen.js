@@ -11,6 +11,7 @@ import Button from '../../components/Button';
 import RecordLoader from '../../components/RecordLoader';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
+import { useLatestKm } from '../../offline/queuedRecords';
 import { formatModelYear, joinDetails } from '../../utils/bikes';
 import { formatKm } from '../../utils/numbers';
 
@@ -21,6 +22,7 @@ export default function BikeDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { bikeId, tab: firstTab = 'overview' } = route.params;
   const bikeQuery = useBike(bikeId);
+  const { currentKm } = useLatestKm({ ...bikeQuery.data, id: bikeId });
   const [tab, setTab] = useState(firstTab);
   const Tab = TABS[tab];
   const tabOptions = Object.keys(TABS).map((value) => ({ value, label: t(`bike.tabs.${value}`) }));
@@ -30,7 +32,7 @@ export default function BikeDetailScreen({ navigation, route }) {
       {(bike) => (
         <Screen
           title={bike.model}
-          subtitle={joinDetails(bike.brand, formatModelYear(bike.year), formatKm(bike.currentKm))}
+          subtitle={joinDetails(bike.brand, formatModelYear(bike.year), formatKm(currentKm))}
           actions={<BikeMenuButton bike={bike} />}
           toolbar={<SegmentedControl options={tabOptions} value={tab} onChange={setTab} />}
           isScrollable={tab === 'overview'}

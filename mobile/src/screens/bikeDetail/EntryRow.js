@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import PendingBadge from '../../components/PendingBadge';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { joinDetails } from '../../utils/bikes';
 import { formatDate } from '../../utils/dates';
 import { formatEntryTypes, MAINTENANCE_ICONS } from '../../utils/maintenance';
 import { formatKm, formatMoney } from '../../utils/numbers';
+import VerifiedBadge from '../maintenance/VerifiedBadge';
 
 export default function EntryRow({ entry }) {
   const { t } = useTranslation();
@@ -36,6 +38,8 @@ export default function EntryRow({ entry }) {
           </Stack>
         }
       />
+      {entry.isVerified && <VerifiedBadge />}
+      {entry.queuedItem && <PendingBadge item={entry.queuedItem} />}
     </Card>
   );
 }

@@ -44,10 +44,15 @@ export default function HealthItemRow({ bikeId, item }) {
       message: describeSchedule(t, item),
       actions: [
         { value: 'EntryForm', icon: 'plus', label: t('maintenance.log') },
+        { value: 'ServiceSearch', icon: 'calendar-check-outline', label: t('maintenance.book') },
         { value: 'IntervalForm', icon: 'tune-variant', label: t('health.editInterval') },
       ],
     });
-    if (screenName) navigation.navigate(screenName, { bikeId, type: item.type });
+    if (screenName === 'ServiceSearch') {
+      navigation.navigate(screenName, { bikeId, maintenanceType: item.type });
+    } else if (screenName) {
+      navigation.navigate(screenName, { bikeId, type: item.type });
+    }
   }
 
   return (

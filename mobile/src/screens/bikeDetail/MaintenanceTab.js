@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import EntryRow from './EntryRow';
 import mergeTimelines from './mergeTimelines';
-import ReadingRow from './ReadingRow';
+import RecordRow from './RecordRow';
 import { useEntries, useMaintenanceTotals } from '../../api/maintenance';
 import { useReadings } from '../../api/readings';
 import ChipBar from '../../components/ChipBar';
@@ -13,11 +12,19 @@ import QueryList from '../../components/QueryList';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import { useQueuedRecords } from '../../offline/queuedRecords';
 import { MAINTENANCE_ICONS, MAINTENANCE_TYPES } from '../../utils/maintenance';
 import { formatMoney } from '../../utils/numbers';
 
 const ALL = 'all';
 const READINGS = 'readings';
+
+function matchesFilter(record, filter) {
+  if (filter === ALL) return true;
+  return record.type
+    ? [record.type, ...record.additionalTypes].includes(filter)
+    : filter === READINGS;
+}
 
 export default function MaintenanceTab({ bike }) {
   const { t } = useTranslation();
@@ -27,6 +34,17 @@ export default function MaintenanceTab({ bike }) {
   const readings = useReadings(bike.id);
   const totals = useMaintenanceTotals(bike.id, type);
   const queries = { [ALL]: [entries, readings], [READINGS]: [readings] }[filter] ?? [entries];
+  const timeline = mergeTimelines(queries);
+  const queuedRecords = [
+    ...useQueuedRecords('entry', bike.id),
+    ...useQueuedRecords('reading', bike.id),
+  ]
+    .filter((record) => matchesFilter(record, filter))
+    .sort((first, second) => second.queuedItem.createdAt - first.queuedItem.createdAt);
+  // After a lost response, a record is both stored and queued.
+  const storedRecords = timeline.data?.filter(
+    (record) => !queuedRecords.some(({ id }) => id === record.id),
+  );
   const filterOptions = [
     { value: ALL, label: t('maintenance.all') },
     ...MAINTENANCE_TYPES.map((value) => ({
@@ -39,7 +57,7 @@ export default function MaintenanceTab({ bike }) {
 
   return (
     <QueryList
-      query={mergeTimelines(queries)}
+      query={{ ...timeline, data: storedRecords }}
       header={
         <>
           <ChipBar
@@ -49,19 +67,22 @@ export default function MaintenanceTab({ bike }) {
             onChange={setFilter}
           />
           {filter !== READINGS && totals.data && <TotalsCard totals={totals.data} />}
+          {queuedRecords.map((record) => (
+            <RecordRow key={record.id} record={record} />
+          ))}
         </>
       }
       empty={
-        <EmptyState
-          icon={MAINTENANCE_ICONS[type] ?? 'wrench-outline'}
-          title={t('maintenance.emptyTitle')}
-          message={t('maintenance.emptyMessage')}
-        />
+        queuedRecords.length === 0 && (
+          <EmptyState
+            icon={MAINTENANCE_ICONS[type] ?? 'wrench-outline'}
+            title={t('maintenance.emptyTitle')}
+            message={t('maintenance.emptyMessage')}
+          />
+        )
       }
       getItemType={(record) => (record.type ? 'entry' : 'reading')}
-      renderItem={({ item }) =>
-        item.type ? <EntryRow entry={item} /> : <ReadingRow reading={item} />
-      }
+      renderItem={({ item }) => <RecordRow record={item} />}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import PendingBadge from '../../components/PendingBadge';
 import { joinDetails } from '../../utils/bikes';
 import { formatDate } from '../../utils/dates';
 import { formatKm } from '../../utils/numbers';
@@ -18,6 +19,7 @@ export default function ReadingRow({ reading }) {
         title={t('maintenance.reading')}
         subtitle={joinDetails(formatDate(reading.date), formatKm(reading.km))}
       />
+      {reading.queuedItem && <PendingBadge item={reading.queuedItem} />}
     </Card>
   );
 }

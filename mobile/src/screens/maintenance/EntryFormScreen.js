@@ -18,39 +18,40 @@ import RecordLoader from '../../components/RecordLoader';
 import Row from '../../components/Row';
 import SegmentedControl from '../../components/SegmentedControl';
 import useAdapters from '../../hooks/useAdapters';
-import useRecordId from '../../hooks/useRecordId';
 import useZodForm from '../../hooks/useZodForm';
+import { buildQueuedRecord, useLatestKm } from '../../offline/queuedRecords';
 import { showToast } from '../../stores/overlays';
 import { formatDate } from '../../utils/dates';
 import { formatKm } from '../../utils/numbers';
 
 const ERROR_FIELDS = { km_lower_than_entry: 'km', km_higher_than_entry: 'km' };
 
-/** Params: `bikeId`, and either the `entry` to edit or an optional preselected `type`. */
+/** Params: `bikeId`, and one of the `entry` to edit, its `queuedItem`, or a preselected `type`. */
 export default function EntryFormScreen({ route }) {
   const { t } = useTranslation();
-  const { bikeId, entry, type } = route.params;
+  const { bikeId, queuedItem, type } = route.params;
+  const entry = queuedItem ? buildQueuedRecord(queuedItem) : route.params.entry;
   const title = t(entry ? 'maintenance.editTitle' : 'maintenance.newTitle');
   return (
     <RecordLoader query={useBike(bikeId)} title={title}>
-      {(bike) => <EntryForm title={title} bike={bike} entry={entry ?? buildNewEntry(bike, type)} />}
+      {(bike) => <EntryForm title={title} bike={bike} entry={entry} type={type} />}
     </RecordLoader>
   );
 }
 
-function EntryForm({ title, bike, entry }) {
+function EntryForm({ title, bike, entry, type }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useAdapters();
-  const form = useZodForm(entrySchema, buildEntryValues(entry));
-  const newEntryId = useRecordId();
-  const saveEntry = useSaveEntry(bike.id, entry.id);
+  const latestKm = useLatestKm(bike);
+  const form = useZodForm(entrySchema, buildEntryValues(entry ?? buildNewEntry(latestKm, type)));
+  const saveEntry = useSaveEntry(bike.id, entry);
 
   async function submitEntry(values) {
-    if (!(await confirmKmJump(bike, values))) return;
-    await saveEntry.mutateAsync({ ...values, id: newEntryId });
+    if (!(await confirmKmJump(latestKm, values))) return;
+    const { isSent } = await saveEntry(values);
     haptics.playSuccess();
-    showToast(t('maintenance.saved'));
+    showToast(t(isSent ? 'maintenance.saved' : 'offline.savedOnDevice'));
     navigation.goBack();
   }
 
@@ -60,6 +61,7 @@ function EntryForm({ title, bike, entry }) {
       subtitle={bike.model}
       form={form}
       errorFields={ERROR_FIELDS}
+      initialError={entry?.queuedItem?.error}
       onSubmit={submitEntry}
     >
       <MaintenanceTypesField name="types" label={t('maintenance.whatWasDone')} />

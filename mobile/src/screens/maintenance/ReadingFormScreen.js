@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import confirmKmJump from './confirmKmJump';
+import DiscardItemButton from './DiscardItemButton';
 import { useBike } from '../../api/bikes';
 import { useDeleteReading, useSaveReading } from '../../api/readings';
 import DarkCard from '../../components/DarkCard';
@@ -16,8 +17,8 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import useAction from '../../hooks/useAction';
 import useAdapters from '../../hooks/useAdapters';
-import useRecordId from '../../hooks/useRecordId';
 import useZodForm from '../../hooks/useZodForm';
+import { buildQueuedRecord, useLatestKm } from '../../offline/queuedRecords';
 import { confirmAction, showToast } from '../../stores/overlays';
 import { formatDate, getToday } from '../../utils/dates';
 import { kmField, pastDateField } from '../../utils/fieldSchemas';
@@ -25,10 +26,11 @@ import { formatKm, formatNumber } from '../../utils/numbers';
 
 const schema = z.object({ km: kmField, date: pastDateField });
 
-/** Params: `bikeId`, and optionally the `reading` to correct. */
+/** Params: `bikeId`, and optionally the `reading` to correct or its `queuedItem`. */
 export default function ReadingFormScreen({ route }) {
   const { t } = useTranslation();
-  const { bikeId, reading } = route.params;
+  const { bikeId, queuedItem } = route.params;
+  const reading = queuedItem ? buildQueuedRecord(queuedItem) : route.params.reading;
   const title = t(reading ? 'maintenance.editReading' : 'maintenance.updateKm');
   return (
     <RecordLoader query={useBike(bikeId)} title={title}>
@@ -45,26 +47,26 @@ function ReadingForm({ title, bike, reading }) {
     km: reading ? formatNumber(reading.km) : '',
     date: formatDate(reading?.date ?? getToday()),
   });
-  const newReadingId = useRecordId();
-  const saveReading = useSaveReading(bike.id, reading?.id);
+  const latestKm = useLatestKm(bike);
+  const saveReading = useSaveReading(bike.id, reading);
 
   /** A lower reading does not lower the bike's km, which a rider who is fixing a typo expects. */
   function confirmKm(values) {
     const isNewLowerKm =
-      !reading && values.km < bike.currentKm && values.date >= bike.currentKmDate;
-    if (!isNewLowerKm) return confirmKmJump(bike, values);
+      !reading && values.km < latestKm.currentKm && values.date >= latestKm.currentKmDate;
+    if (!isNewLowerKm) return confirmKmJump(latestKm, values);
     return confirmAction({
       title: t('maintenance.lowerKmTitle'),
-      message: t('maintenance.lowerKmMessage', { km: formatKm(bike.currentKm) }),
+      message: t('maintenance.lowerKmMessage', { km: formatKm(latestKm.currentKm) }),
       confirmLabel: t('maintenance.saveAnyway'),
     });
   }
 
   async function submitReading(values) {
     if (!(await confirmKm(values))) return;
-    await saveReading.mutateAsync({ ...values, id: newReadingId });
+    const { isSent } = await saveReading(values);
     haptics.playSuccess();
-    showToast(t('maintenance.readingSaved'));
+    showToast(t(isSent ? 'maintenance.readingSaved' : 'offline.savedOnDevice'));
     navigation.goBack();
   }
 
@@ -72,16 +74,23 @@ function ReadingForm({ title, bike, reading }) {
     <FormScreen
       title={title}
       subtitle={bike.model}
-      actions={reading && <DeleteReadingButton reading={reading} />}
+      actions={
+        reading?.queuedItem ? (
+          <DiscardItemButton itemId={reading.id} />
+        ) : (
+          reading && <DeleteReadingButton reading={reading} />
+        )
+      }
       form={form}
+      initialError={reading?.queuedItem?.error}
       onSubmit={submitReading}
     >
       <DarkCard hasGradient>
         <Stack gap="none">
           <Text variant="label" tone="neutral">
-            {t('maintenance.kmOnDate', { date: formatDate(bike.currentKmDate) })}
+            {t('maintenance.kmOnDate', { date: formatDate(latestKm.currentKmDate) })}
           </Text>
-          <Text variant="figure">{formatKm(bike.currentKm)}</Text>
+          <Text variant="figure">{formatKm(latestKm.currentKm)}</Text>
         </Stack>
       </DarkCard>
       <Row wraps align="flex-start">

@@ -1,0 +1,17 @@
+import i18n from '../../i18n';
+import { joinDetails } from '../../utils/bikes';
+import { convertToCalendarDate, formatDate } from '../../utils/dates';
+import { formatEntryTypes, MAINTENANCE_ICONS } from '../../utils/maintenance';
+import { formatKm } from '../../utils/numbers';
+
+/** Returns the `{ icon, title, subtitle }` of a queue item. `bike` is optional. */
+export default function describeItem({ kind, body, createdAt }, bike) {
+  if (kind === 'checkin') {
+    const subtitle = formatDate(convertToCalendarDate(new Date(createdAt)));
+    return { icon: 'map-marker-check-outline', title: i18n.t('offline.checkin'), subtitle };
+  }
+  const subtitle = joinDetails(bike?.model, formatDate(body.date), formatKm(body.km));
+  return kind === 'entry'
+    ? { icon: MAINTENANCE_ICONS[body.type], title: formatEntryTypes(body), subtitle }
+    : { icon: 'speedometer', title: i18n.t('maintenance.reading'), subtitle };
+}
