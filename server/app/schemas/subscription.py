@@ -1,6 +1,7 @@
-from datetime import datetime
+import datetime as dt
 from decimal import Decimal
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -16,7 +17,7 @@ class ReceiptRequest(RequestSchema):
 
 class SubscriptionPublic(Schema):
     subscription_status: SubscriptionStatus
-    subscribed_until: datetime | None = None
+    subscribed_until: dt.datetime | None = None
     auto_renew: bool = False
 
 
@@ -25,3 +26,17 @@ class SubscriptionPlan(Schema):
     price_brl: Decimal
     # The stores whose receipts this server can verify.
     stores: list[str]
+
+
+class UsedBenefit(Schema):
+    id: UUID
+    date: dt.date
+    partner_name: str
+    # Null for a rider who is not a subscriber now.
+    benefit_text: str | None
+    discount_brl: Decimal | None
+
+
+class UsedBenefitTotals(Schema):
+    use_count: int
+    discount_brl: Decimal

@@ -1,6 +1,7 @@
 """Verifies store receipts and keeps the stored subscriptions in step with the stores."""
 
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 import structlog
@@ -124,7 +125,7 @@ async def _apply_state(
 async def _save_state(
     session: AsyncSession, user_id: UUID, store: str, state: StoreSubscription
 ) -> None:
-    changes = {
+    changes: dict[str, Any] = {
         "status": state.status,
         "subscribed_until": state.expires_at,
         "auto_renew": state.auto_renew,
