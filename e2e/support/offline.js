@@ -14,26 +14,35 @@ function unblockApi(page) {
   return page.unroute(API_PATTERN);
 }
 
-/** Lets each matching POST reach the server, and drops the responses that shouldDrop(number) picks. */
-function dropResponses(page, urlPattern, shouldDrop) {
-  // Playwright cannot replay a multipart body, so the browser sends it and DevTools drops the response.
-  return page
-    .context()
-    .newCDPSession(page)
-    .then(async (session) => {
-      const counts = { sent: 0, dropped: 0 };
-      session.on('Fetch.requestPaused', ({ requestId, request, responseStatusCode }) => {
-        const isStored = request.method === 'POST' && responseStatusCode === 201;
-        counts.sent += Number(isStored);
-        if (isStored && shouldDrop(counts.sent)) {
-          counts.dropped += 1;
-          return session.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' });
-        }
-        return session.send('Fetch.continueRequest', { requestId });
-      });
-      await session.send('Fetch.enable', { patterns: [{ urlPattern, requestStage: 'Response' }] });
-      return counts;
-    });
+/** Leaves for an empty page of the same origin, where the app's storage is still accessible. */
+async function closeApp(page) {
+  await page.route('/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto('/closed');
+}
+
+/**
+ * Lets each create request that matches urlPattern reach the server, and drops its response when
+ * shouldDrop(requestNumber) is true. Resolves to `{ sentCount, droppedCount }`, which it updates.
+ */
+async function dropResponses(page, urlPattern, shouldDrop) {
+  // Playwright cannot replay a multipart body, so the response is intercepted through DevTools.
+  const session = await page.context().newCDPSession(page);
+  const counts = { sentCount: 0, droppedCount: 0 };
+  session.on('Fetch.requestPaused', ({ requestId, responseStatusCode }) => {
+    const isCreated = responseStatusCode === 201;
+    if (isCreated) counts.sentCount += 1;
+    const isDropped = isCreated && shouldDrop(counts.sentCount);
+    if (isDropped) counts.droppedCount += 1;
+    const command = isDropped
+      ? session.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' })
+      : session.send('Fetch.continueRequest', { requestId });
+    // The app may have aborted the request, or the test may have ended.
+    command.catch(() => {});
+  });
+  await session.send('Fetch.enable', { patterns: [{ urlPattern, requestStage: 'Response' }] });
+  return counts;
 }
 
 /** Saves an oil change with two PDFs and a photo, starting from the garage. */
@@ -50,4 +59,4 @@ async function saveEntryWithFiles(page, km = '5.000') {
   await findText(page, 'Salvo no celular').waitFor();
 }
 
-module.exports = { blockApi, dropResponses, PDF_FILES, saveEntryWithFiles, unblockApi };
+module.exports = { blockApi, closeApp, dropResponses, PDF_FILES, saveEntryWithFiles, unblockApi };

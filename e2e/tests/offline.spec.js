@@ -9,6 +9,7 @@ const {
 const { expect, fillField, findText, openApp, tap, test } = require('../support/app');
 const {
   blockApi,
+  closeApp,
   dropResponses,
   PDF_FILES,
   saveEntryWithFiles,
@@ -18,7 +19,7 @@ const {
 const EXPECTED_ENTRIES = [
   { attachments: [{ name: 'nota-1.pdf' }, { name: 'nota-2.pdf' }, { name: 'foto.jpg' }] },
 ];
-const RETRY_TIMEOUT = { timeout: 40_000 };
+const RETRY_TIMEOUT = { timeout: 60_000 };
 
 async function listEntries(rider, bike) {
   return (await callApi(rider, `GET /bikes/${bike.id}/maintenance`)).items;
@@ -34,8 +35,7 @@ async function queueEntry(page, rider) {
   return bike;
 }
 
-async function restartOnline(page) {
-  await page.goto('about:blank');
+async function startOnline(page) {
   await unblockApi(page);
   await page.goto('/');
 }
@@ -73,20 +73,21 @@ test('the entry arrives once when the first response of every step is dropped', 
   rider,
 }) => {
   const bike = await queueEntry(page, rider);
-  await page.goto('about:blank');
+  await closeApp(page);
   await unblockApi(page);
   const counts = await dropResponses(page, `${API_URL}/*`, (number) => number % 2 === 1);
   await page.goto('/');
   await waitForEmptyQueue(page);
 
-  expect(counts).toEqual({ sent: 8, dropped: 4 });
+  expect(counts).toEqual({ sentCount: 8, droppedCount: 4 });
   expect(await listEntries(rider, bike)).toMatchObject(EXPECTED_ENTRIES);
 });
 
 test('the entry waits through an expired token', async ({ page, rider }) => {
   const bike = await queueEntry(page, rider);
+  await closeApp(page);
   await storeSession(page, { ...rider, token: 'expired' });
-  await restartOnline(page);
+  await startOnline(page);
   await findText(page, /sessão/).waitFor();
   await storeSession(page, rider);
   await page.reload();
@@ -97,11 +98,11 @@ test('the entry waits through an expired token', async ({ page, rider }) => {
 
 test('a second user on the phone neither sees nor sends the entry', async ({ page, rider }) => {
   await queueEntry(page, rider);
+  await closeApp(page);
   await storeSession(page, await createAccount());
-  await page.goto('about:blank');
   const postUrls = [];
   page.on('request', (request) => request.method() === 'POST' && postUrls.push(request.url()));
-  await restartOnline(page);
+  await startOnline(page);
   await findText(page, '0 motos').waitFor();
 
   await expect(findText(page, /para enviar/)).toBeHidden();

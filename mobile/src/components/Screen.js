@@ -22,6 +22,7 @@ export function useContentPadding() {
 /**
  * The frame of every screen: safe areas, header, scrolling body and a footer above the keyboard.
  * `toolbar` stays fixed under the header. With `isScrollable={false}` the child scrolls by itself.
+ * `showsConnection` and `showsQueue` control the SyncIndicator under the header.
  * `hasGradient` renders on the brand gradient in the inverse theme. See ScreenHeader for the rest.
  */
 export default function Screen({ hasGradient, ...props }) {
@@ -38,7 +39,8 @@ function ScreenFrame({
   toolbar,
   footer,
   isScrollable = true,
-  showsSyncStatus = true,
+  showsConnection = true,
+  showsQueue = true,
   onRefresh,
   children,
   ...headerProps
@@ -63,7 +65,7 @@ function ScreenFrame({
       {headerProps.title !== undefined && (
         <View style={styles.top}>
           <ScreenHeader {...headerProps} />
-          {showsSyncStatus && <SyncIndicator />}
+          {showsConnection && <SyncIndicator showsQueue={showsQueue} />}
           {toolbar}
         </View>
       )}

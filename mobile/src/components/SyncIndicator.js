@@ -32,12 +32,14 @@ function describeStatus(t, { isConnected, isServerReachable }, items) {
 }
 
 /** One line about the connection and the upload queue. With queued items, it opens Sync. */
-export default function SyncIndicator() {
+export default function SyncIndicator({ showsQueue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tones } = useTheme();
   const backgroundItems = useQueueStore(
-    useShallow(({ items, awaitedIds }) => items.filter((item) => !awaitedIds.includes(item.id))),
+    useShallow(({ items, awaitedIds }) =>
+      items.filter((item) => showsQueue && !awaitedIds.includes(item.id)),
+    ),
   );
   const status = describeStatus(t, useConnection(), backgroundItems);
   if (!status) return null;

@@ -60,6 +60,7 @@ export default function FormScreen({
     <FormProvider {...form}>
       {confirmsDiscard && <DiscardGuard />}
       <Screen
+        showsQueue={false}
         footer={
           <SubmitBar
             label={submitLabel ?? t('common.save')}

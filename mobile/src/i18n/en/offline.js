@@ -7,7 +7,7 @@ export default {
   pendingCount_other: '{{count}} records to send',
   rejectedCount_one: '{{count}} record needs fixing',
   rejectedCount_other: '{{count}} records need fixing',
-  statuses: { waiting: 'Waiting to send', sending: 'Sending', rejected: 'Needs fixing' },
+  statuses: { waiting: 'Waiting to send', sending: 'Sending', rejected: 'Not accepted' },
   savedOnDevice: 'Saved on your phone. It will be sent automatically.',
   storedOnDevice: 'Kept on your phone',
   recordCount_one: '{{count}} record',

@@ -7,7 +7,7 @@ export default {
   pendingCount_other: '{{count}} registros para enviar',
   rejectedCount_one: '{{count}} registro precisa de correção',
   rejectedCount_other: '{{count}} registros precisam de correção',
-  statuses: { waiting: 'Aguardando envio', sending: 'Enviando', rejected: 'Precisa de correção' },
+  statuses: { waiting: 'Aguardando envio', sending: 'Enviando', rejected: 'Não aceito' },
   savedOnDevice: 'Salvo no celular. O envio é automático.',
   storedOnDevice: 'Guardado no celular',
   recordCount_one: '{{count}} registro',

@@ -22,7 +22,7 @@ export default function SyncScreen() {
   return (
     <Screen
       title={t('offline.title')}
-      showsSyncStatus={!hasItems}
+      showsConnection={!hasItems}
       footer={
         hasItems && (
           <Button
