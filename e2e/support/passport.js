@@ -1,22 +1,44 @@
 const { randomUUID } = require('node:crypto');
 
-const { callApi, createBike, createEntry } = require('./api');
-const { createOperator } = require('./partners');
+const { callApi, createBike } = require('./api');
+const { test: appTest } = require('./app');
+const { createOperator, createPartner } = require('./partners');
 
-/** Earns 10 points for each entry; the monthly cap is 5 entries. */
-async function logEntries(account, entryCount) {
+/** Earns 50 points for each booking. */
+async function completeBookings(account, bookingCount) {
   const bike = await createBike(account);
-  for (let index = 0; index < entryCount; index += 1) await createEntry(account, bike);
+  const owner = await createPartner();
+  const serviceId = owner.service.id;
+  for (let index = 0; index < bookingCount; index += 1) {
+    const { days } = await callApi(account, `GET /services/${serviceId}/slots`);
+    const slotStart = days.flatMap((day) => day.slots)[1];
+    const booking = await callApi(account, 'POST /bookings', {
+      bikeId: bike.id,
+      serviceId,
+      slotStart,
+    });
+    const path = `/queue/bookings/${booking.id}`;
+    for (const status of ['confirmed', 'in_progress', 'ready']) {
+      await callApi(owner, `POST ${path}/status`, { status });
+    }
+    await callApi(owner, `POST ${path}/complete`, { finalPriceBRL: '120.00', km: bike.currentKm });
+  }
 }
 
-async function createReward(fields) {
-  const reward = { title: `Brinde ${randomUUID().slice(0, 6)}`, cost: 10, stock: 5, ...fields };
-  return callApi(await createOperator(), 'POST /operator/rewards', reward);
-}
+const test = appTest.extend({
+  /** createReward(fields) adds a reward to the shared catalogue until the test ends. */
+  createReward: async ({}, use) => {
+    const operator = await createOperator();
+    const rewards = [];
+    await use(async (fields) => {
+      const body = { title: `Brinde ${randomUUID().slice(0, 6)}`, cost: 50, stock: 5, ...fields };
+      rewards.push(await callApi(operator, 'POST /operator/rewards', body));
+      return rewards.at(-1);
+    });
+    for (const { id } of rewards) {
+      await callApi(operator, `PATCH /operator/rewards/${id}`, { isRetired: true });
+    }
+  },
+});
 
-async function retireReward(reward) {
-  const route = `PATCH /operator/rewards/${reward.id}`;
-  await callApi(await createOperator(), route, { isRetired: true });
-}
-
-module.exports = { createReward, logEntries, retireReward };
+module.exports = { completeBookings, test };
