@@ -52,7 +52,7 @@ def _add_to_index(index: SubscriberIndex, key: UUID, subscriber: Subscriber) -> 
 
 
 class EventHub:
-    """Invariant: a subscriber is open only while the worker listens, so it never misses a message."""
+    """A subscriber is open only while the worker listens, so it never misses a message."""
 
     def __init__(self) -> None:
         self._by_user_id: SubscriberIndex = defaultdict(set)

@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.clock import get_now
 from app.errors import NotFoundError
 from app.models.notification import Notification
+from app.models.user import User
 from app.pagination import Keyset, PageRequest
 from app.schemas.common import Page
 from app.schemas.notification import NotificationPublic
@@ -20,6 +21,11 @@ from app.services.events import publish_event
 MAX_UNREAD_COUNT = 100
 RETENTION = timedelta(days=90)
 NEWEST_FIRST = Keyset(Notification.created_at, Notification.id)
+# A kind with any other prefix, such as the decision on a partner application, is never muted.
+PREFERENCES_BY_KIND_PREFIX = {
+    "booking": col(User.notifies_bookings),
+    "club": col(User.notifies_clubs),
+}
 
 
 async def notify_user(
@@ -43,7 +49,16 @@ async def notify_user(
     )
     session.add(notification)
     payload = NotificationPublic.model_validate(notification).model_dump(by_alias=True)
+    payload["isMuted"] = await _is_muted(session, user_id, kind)
     await publish_event(session, [user_id], "notification.created", payload)
+
+
+async def _is_muted(session: AsyncSession, user_id: UUID, kind: str) -> bool:
+    """Return whether the user turned off alerts of this kind. The inbox keeps muted ones too."""
+    preference = PREFERENCES_BY_KIND_PREFIX.get(kind.partition("_")[0])
+    if preference is None:
+        return False
+    return not (await session.exec(select(preference).where(User.id == user_id))).one()
 
 
 async def list_notifications(

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  title: 'Notifications',
+  channelName: 'Updates and reminders',
+  bellUnread_one: 'Notifications, {{count}} unread',
+  bellUnread_other: 'Notifications, {{count}} unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'Nothing new here',
+  emptyMessage: 'Updates about your bookings and clubs appear on this screen.',
+  findWorkshop: 'Find a workshop',
+  age: {
+    now: 'just now',
+    minutes: '{{count}} min ago',
+    hours: '{{count}} h ago',
+    days_one: 'yesterday',
+    days_other: '{{count}} days ago',
+  },
+  unknownKind: { title: 'News from Guidão', body: 'Update the app to see the details.' },
+};

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  title: 'Notificações',
+  channelName: 'Avisos e lembretes',
+  bellUnread_one: 'Notificações, {{count}} não lida',
+  bellUnread_other: 'Notificações, {{count}} não lidas',
+  unreadCount_one: '{{count}} não lida',
+  unreadCount_other: '{{count}} não lidas',
+  unread: 'Não lida',
+  markAllRead: 'Marcar todas como lidas',
+  emptyTitle: 'Nenhuma novidade por aqui',
+  emptyMessage: 'Avisos dos seus agendamentos e motoclubes aparecem nesta tela.',
+  findWorkshop: 'Encontrar oficina',
+  age: {
+    now: 'agora',
+    minutes: 'há {{count}} min',
+    hours: 'há {{count}} h',
+    days_one: 'ontem',
+    days_other: 'há {{count}} dias',
+  },
+  unknownKind: { title: 'Novidade no Guidão', body: 'Atualize o app para ver os detalhes.' },
+};

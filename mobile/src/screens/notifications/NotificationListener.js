@@ -1,13 +1,28 @@
-import { useEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 
-import useAdapters from '../../hooks/useAdapters';
+import useNotificationTaps from './useNotificationTaps';
+import usePushMessages from './usePushMessages';
+import { refreshNotifications } from '../../api/notifications';
 import useRealtimeConnection from '../../realtime/useRealtimeConnection';
-import { useSession } from '../../stores/session';
+import useRealtimeEvent from '../../realtime/useRealtimeEvent';
+import useQrSeedSync from '../identity/useQrSeedSync';
 
+/** Holds the WebSocket of the signed-in user, and reacts to the events that no screen owns. */
 export default function NotificationListener() {
-  const { pushGateway } = useAdapters();
-  const token = useSession((session) => session.token);
+  const queryClient = useQueryClient();
+
   useRealtimeConnection();
-  useEffect(() => pushGateway.register(token), [pushGateway, token]);
+  usePushMessages();
+  useNotificationTaps();
+  useQrSeedSync();
+
+  function refreshInboxAndProfile() {
+    refreshNotifications(queryClient);
+    // A notification may announce a new role, as when a workshop is approved.
+    queryClient.invalidateQueries({ queryKey: ['me'] });
+  }
+
+  useRealtimeEvent('connected', refreshInboxAndProfile);
+  useRealtimeEvent('notification.created', refreshInboxAndProfile);
   return null;
 }

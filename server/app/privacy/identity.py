@@ -1,0 +1,8 @@
+from app.models.benefit_use import BenefitUse
+from app.models.qr_seed import QrSeed
+from app.privacy import TableRule, match_column
+
+RULES = [
+    TableRule(QrSeed, match_column(QrSeed.user_id), excluded_columns=["seed"]),
+    TableRule(BenefitUse, match_column(BenefitUse.rider_id)),
+]
