@@ -144,10 +144,24 @@ async def test_photo_of_another_rider_is_not_found(rider, other_rider):
     assert get_error(await rider.get(photo["path"])) == (404, "not_found")
 
 
-async def test_caption_can_be_corrected(rider):
-    path = f"/checkins/{(await create_checkin(rider, caption='Sera'))['id']}"
-    await rider.patch(path, json={"caption": "Serra"})
-    assert get_json(await rider.get(path))["caption"] == "Serra"
+async def test_caption_edit_changes_nothing_else(rider):
+    checkin = await create_checkin(rider, caption="Sera", cityCode=MANAUS_CODE)
+    await rider.patch(f"/checkins/{checkin['id']}", json={"caption": "Serra"})
+    assert await list_items(rider, "/checkins") == [checkin | {"caption": "Serra"}]
+
+
+async def test_place_edit_recomputes_the_date(rider):
+    checkin = await create_checkin(rider, at="2026-06-11T03:30:00Z")
+    response = await rider.patch(f"/checkins/{checkin['id']}", json={"cityCode": MANAUS_CODE})
+    updated = get_json(response)
+    assert (updated["cityName"], updated["date"]) == ("Manaus, AM", "2026-06-10")
+
+
+async def test_photo_edit_replaces_the_files(rider, settings):
+    checkin, upload = await create_checkin(rider), await upload_image(rider)
+    response = await rider.patch(f"/checkins/{checkin['id']}", json={"photoId": upload["id"]})
+    assert get_json(response)["photo"]["id"] == upload["id"]
+    assert sorted(path.suffix for path in list_stored_files(settings)) == ["", ".thumbnail"]
 
 
 async def test_deletion_removes_the_files(rider, settings):

@@ -1,3 +1,3 @@
 export default function createPhotoEditor() {
-  return {};
+  return { cropToJpeg: jest.fn(async (uri, _size, alignment) => `${uri}.cropped-${alignment}`) };
 }

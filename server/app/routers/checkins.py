@@ -38,9 +38,9 @@ async def get_checkin(
 
 @router.patch("/checkins/{checkinId}")
 async def update_checkin(
-    checkin_id: CheckinId, body: CheckinUpdate, user: CurrentUser, session: DatabaseSession
+    checkin_id: CheckinId, body: CheckinUpdate, user: DetachedUser, resources: AppResources
 ) -> CheckinPublic:
-    return await checkins.update_checkin(session, user.id, checkin_id, body)
+    return await checkins.update_checkin(resources, user.id, checkin_id, body)
 
 
 @router.delete("/checkins/{checkinId}", status_code=204)

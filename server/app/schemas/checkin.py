@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
-from app.schemas.common import MULTILINE, RequestSchema
+from app.schemas.common import MULTILINE, OMITTED, UpdateSchema
 from app.schemas.media import MediaPublic
 from app.schemas.place import PlaceInput, PlacePublic
 
@@ -20,8 +20,10 @@ class CheckinCreate(PlaceInput):
     )
 
 
-class CheckinUpdate(RequestSchema):
-    caption: Caption
+class CheckinUpdate(PlaceInput, UpdateSchema):
+    photo_id: UUID = OMITTED
+    caption: Caption = OMITTED
+    at: AwareDatetime = OMITTED
 
 
 class CheckinPublic(PlacePublic):

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
@@ -16,8 +16,15 @@ from app.pagination import Keyset, PageRequest
 from app.resources import Resources
 from app.schemas.checkin import CheckinCreate, CheckinPublic, CheckinUpdate
 from app.schemas.common import Page
+from app.schemas.place import PlaceInput
 from app.services.checkin_photos import crop_upload
-from app.services.media import attach_media, delete_media, list_media_by_parent, match_parents
+from app.services.media import (
+    attach_media,
+    delete_media,
+    list_media_by_parent,
+    match_parents,
+    replace_media,
+)
 from app.services.places import resolve_place
 from app.services.points import award_points
 
@@ -58,11 +65,27 @@ async def create_checkin(
 
 
 async def update_checkin(
-    session: AsyncSession, user_id: UUID, checkin_id: UUID, request: CheckinUpdate
+    resources: Resources, user_id: UUID, checkin_id: UUID, request: CheckinUpdate
 ) -> CheckinPublic:
-    checkin = await _get_own_checkin(session, user_id, checkin_id, for_update=True)
-    checkin.caption = request.caption
-    return await _build_public_checkin(session, checkin)
+    changes = request.get_changes()
+    if "photo_id" in changes:
+        await crop_upload(resources, user_id, request.photo_id)
+    async with resources.database.open_transaction() as session:
+        checkin = await _get_own_checkin(session, user_id, checkin_id, for_update=True)
+        if changes.keys() & PlaceInput.model_fields.keys():
+            place, time_zone = await resolve_place(session, request)
+            checkin.sqlmodel_update(place)
+        else:
+            stored_place = PlaceInput(lat=checkin.lat, lng=checkin.lng)
+            _, time_zone = await resolve_place(session, stored_place)
+        if "at" in changes:
+            checkin.at = _clamp_instant(request.at)
+        checkin.date = checkin.at.astimezone(time_zone).date()
+        checkin.caption = changes.get("caption", checkin.caption)
+        if "photo_id" in changes:
+            storage, photo_ids = resources.media_storage, [request.photo_id]
+            await replace_media(session, storage, user_id, PHOTO_ROLE, checkin.id, photo_ids)
+        return await _build_public_checkin(session, checkin)
 
 
 async def delete_checkin(
@@ -75,9 +98,7 @@ async def delete_checkin(
 
 async def _build_checkin(session: AsyncSession, user_id: UUID, request: CheckinCreate) -> Checkin:
     place, time_zone = await resolve_place(session, request)
-    now = get_now()
-    # A wrong phone clock must not make a queued check-in fail.
-    at = min(now, max(now - MAX_AGE, request.at or now))
+    at = _clamp_instant(request.at or get_now())
     return Checkin(
         **place.model_dump(),
         id=request.id or uuid4(),
@@ -86,6 +107,12 @@ async def _build_checkin(session: AsyncSession, user_id: UUID, request: CheckinC
         at=at,
         date=at.astimezone(time_zone).date(),
     )
+
+
+def _clamp_instant(instant: datetime) -> datetime:
+    """A wrong phone clock must not make a queued check-in fail."""
+    now = get_now()
+    return min(now, max(now - MAX_AGE, instant))
 
 
 async def _get_own_checkin(

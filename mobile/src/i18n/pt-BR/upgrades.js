@@ -1,1 +1,40 @@
-export default {};
+export default {
+  title: 'Ideias de upgrade',
+  changeBike: 'Trocar de moto',
+  budgetBand: {
+    label: 'Orçamento por item',
+    up_to_300: 'Até R$ 300',
+    up_to_1000: 'R$ 300 a R$ 1.000',
+    up_to_3000: 'R$ 1.000 a R$ 3.000',
+    above_3000: 'Acima de R$ 3.000',
+  },
+  ridingStyle: {
+    label: 'Como você pilota',
+    commuting: 'Dia a dia',
+    delivery: 'Entregas',
+    touring: 'Viagens',
+    sport: 'Esportivo',
+    off_road: 'Terra e trilha',
+  },
+  generate: 'Gerar ideias',
+  generateAgain: 'Gerar novas ideias',
+  generating: 'Buscando ideias. Pode levar até um minuto.',
+  requestsLeft_one: 'Resta {{count}} de {{limit}} pedidos hoje',
+  requestsLeft_other: 'Restam {{count}} de {{limit}} pedidos hoje',
+  noRequestsLeft: 'Os pedidos de hoje acabaram. Volte amanhã.',
+  emptyTitle: 'O que combina com a sua moto?',
+  emptyMessage:
+    'A IA considera o modelo, o km e a manutenção. Seu nome e sua placa não são enviados.',
+  resultTitle_one: '{{count}} ideia',
+  resultTitle_other: '{{count}} ideias',
+  aiGenerated: 'Gerado por IA',
+  searchOn: 'Buscar {{title}} em {{marketplace}}',
+  disclaimer:
+    'A IA pode errar. Confira o preço, a compatibilidade e as regras de trânsito antes de comprar.',
+  disabledTitle: 'Novas ideias estão desativadas',
+  disabledMessage: 'O Guidão não está gerando sugestões no momento.',
+  errors: {
+    suggestions_unavailable: 'Sugestões indisponíveis, tente mais tarde',
+    upgrade_limit_reached: 'Você já usou os {{limit}} pedidos de hoje.',
+  },
+};
