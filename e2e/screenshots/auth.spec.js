@@ -1,4 +1,6 @@
-const { fillField, openApp, tap } = require('../support/app');
+const { createPhone, findFirstCodeCell, readCode } = require('../support/accounts');
+const { createEmail } = require('../support/api');
+const { fillField, findText, openApp, tap } = require('../support/app');
 const { defineTour } = require('../support/screenshots');
 
 defineTour('sign-up', async ({ page, capture }) => {
@@ -17,4 +19,27 @@ defineTour('sign-up', async ({ page, capture }) => {
   await capture('sign-up-profile');
   await tap(page, /^Cidade/);
   await capture('city-picker');
+});
+
+defineTour('codes', async ({ page, capture }) => {
+  const phone = createPhone();
+  await openApp(page, null);
+  await tap(page, 'Já tenho conta');
+  await tap(page, 'Esqueci minha senha');
+  await fillField(page, 'E-mail', createEmail().slice(24));
+  await capture('password-reset');
+  await tap(page, 'Enviar código');
+  await findFirstCodeCell(page);
+  await capture('password-reset-code');
+  await page.reload();
+  await tap(page, 'Continuar com celular');
+  await fillField(page, 'Celular com DDD', phone);
+  await capture('phone-number');
+  await tap(page, 'Enviar código');
+  const cell = await findFirstCodeCell(page);
+  await cell.fill('481');
+  await capture('phone-code');
+  await cell.fill((await readCode(phone)) === '481516' ? '481517' : '481516');
+  await findText(page, 'Código incorreto').waitFor();
+  await capture('phone-code-wrong');
 });

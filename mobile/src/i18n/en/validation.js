@@ -4,6 +4,8 @@ export default {
   invalid: 'Check this field',
   email: 'Enter a valid e-mail address',
   passwordLength: 'Use at least 8 characters',
+  mobileNumber: 'Enter a valid mobile number, with its area code',
+  code: 'Enter all 6 digits',
   km: 'Use a whole number, such as 12.500',
   kmRange: 'The maximum is 999.999 km',
   money: 'Use an amount such as 89,90 or 1.234,56',

@@ -4,6 +4,8 @@ export default {
   invalid: 'Confira este campo',
   email: 'Digite um e-mail válido',
   passwordLength: 'Use pelo menos 8 caracteres',
+  mobileNumber: 'Digite um celular válido, com DDD',
+  code: 'Digite os 6 dígitos',
   km: 'Use um número inteiro, como 12.500',
   kmRange: 'O máximo é 999.999 km',
   money: 'Use um valor como 89,90 ou 1.234,56',

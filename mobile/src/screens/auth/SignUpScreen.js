@@ -4,20 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import AuthIntro from './AuthIntro';
-import { signUp } from '../../api/accounts';
-import CityField from '../../components/form/CityField';
+import { newPasswordField, profileSchema } from './authSchemas';
+import ProfileStep from './ProfileStep';
+import { signUp } from '../../api/auth';
 import EmailField from '../../components/form/EmailField';
 import FormScreen from '../../components/form/FormScreen';
 import PasswordField from '../../components/form/PasswordField';
-import TextField from '../../components/form/TextField';
 import useZodForm from '../../hooks/useZodForm';
-import { emailField, requiredChoice, requiredText } from '../../utils/fieldSchemas';
+import { emailField } from '../../utils/fieldSchemas';
 
-const credentialsSchema = z.object({
-  email: emailField,
-  password: z.string().min(8, 'validation.passwordLength'),
-});
-const profileSchema = z.object({ name: requiredText, city: requiredChoice });
+const credentialsSchema = z.object({ email: emailField, password: newPasswordField });
 
 export default function SignUpScreen() {
   const { t } = useTranslation();
@@ -28,9 +24,9 @@ export default function SignUpScreen() {
 
   usePreventRemove(credentials !== null, () => setCredentials(null));
 
-  async function createAccount({ name, city }) {
+  async function createAccount(profile) {
     try {
-      await signUp({ ...credentials, name, cityCode: city.code });
+      await signUp({ ...credentials, ...profile });
     } catch (error) {
       const isTaken = error.code === 'email_taken';
       if (!isTaken && !error.params?.fields?.includes('email')) throw error;
@@ -41,42 +37,26 @@ export default function SignUpScreen() {
     }
   }
 
-  const stepProps = {
-    title: t('auth.signUp'),
-    subtitle: t('auth.step', { step: credentials ? 2 : 1 }),
-    confirmsDiscard: false,
-  };
-
-  if (!credentials) {
-    return (
-      <FormScreen
-        key="credentials"
-        form={credentialsForm}
-        submitLabel={t('common.continue')}
-        onSubmit={setCredentials}
-        {...stepProps}
-      >
-        {(submit) => (
-          <>
-            <AuthIntro title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} />
-            <EmailField nextField="password" />
-            <PasswordField isNew returnKeyType="next" onSubmitEditing={submit} />
-          </>
-        )}
-      </FormScreen>
-    );
+  if (credentials) {
+    const subtitle = t('auth.step', { step: 2 });
+    return <ProfileStep subtitle={subtitle} form={profileForm} onSubmit={createAccount} />;
   }
   return (
     <FormScreen
-      key="profile"
-      form={profileForm}
-      submitLabel={t('auth.signUp')}
-      onSubmit={createAccount}
-      {...stepProps}
+      title={t('auth.signUp')}
+      subtitle={t('auth.step', { step: 1 })}
+      form={credentialsForm}
+      submitLabel={t('common.continue')}
+      confirmsDiscard={false}
+      onSubmit={setCredentials}
     >
-      <AuthIntro title={t('auth.profileTitle')} message={t('auth.profileMessage')} />
-      <TextField name="name" label={t('auth.name')} autoComplete="name" autoCapitalize="words" />
-      <CityField />
+      {(submit) => (
+        <>
+          <AuthIntro title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} />
+          <EmailField nextField="password" />
+          <PasswordField isNew returnKeyType="next" onSubmitEditing={submit} />
+        </>
+      )}
     </FormScreen>
   );
 }

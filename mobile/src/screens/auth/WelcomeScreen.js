@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { useFeatureConfig } from '../../api/config';
 import logo from '../../art/logo';
 import BikeHero from '../../components/BikeHero';
 import Button from '../../components/Button';
@@ -13,12 +14,21 @@ import { spacing } from '../../theme';
 
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const { hasSms = true } = useFeatureConfig().data ?? {};
   return (
     <Screen
       hasGradient
       footer={
         <>
           <Button label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
+          {hasSms && (
+            <Button
+              variant="outline"
+              icon="cellphone-message"
+              label={t('auth.continueWithPhone')}
+              onPress={() => navigation.navigate('PhoneSignIn')}
+            />
+          )}
           <Button
             variant="outline"
             label={t('auth.haveAccount')}
