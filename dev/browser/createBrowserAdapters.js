@@ -5,6 +5,7 @@ import splashScreen from '@guidao/mobile/adapters/splashScreen';
 
 import crashReports from './crashReports';
 import datePicker from './datePicker';
+import documentWriter from './documentWriter';
 import fileStore from './fileStore';
 import links from './links';
 import location from './location';
@@ -26,6 +27,7 @@ export default function createBrowserAdapters() {
   return {
     crashReports,
     datePicker,
+    documentWriter,
     fileStore,
     haptics,
     ids,

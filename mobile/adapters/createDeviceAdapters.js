@@ -1,6 +1,7 @@
 import billing from './billing';
 import crashReports from './crashReports';
 import datePicker from './datePicker';
+import documentWriter from './documentWriter';
 import fileStore from './fileStore';
 import haptics from './haptics';
 import ids from './ids';
@@ -28,6 +29,7 @@ export default function createDeviceAdapters() {
     billing,
     crashReports,
     datePicker,
+    documentWriter,
     fileStore,
     haptics,
     ids,

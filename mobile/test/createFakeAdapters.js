@@ -1,5 +1,6 @@
 import createBilling from './adapters/billing';
 import createCrashReports from './adapters/crashReports';
+import createDocumentWriter from './adapters/documentWriter';
 import createFileStore from './adapters/fileStore';
 import createLinks from './adapters/links';
 import createLocation from './adapters/location';
@@ -21,6 +22,7 @@ export default function createFakeAdapters() {
   return {
     billing: createBilling(),
     crashReports: createCrashReports(),
+    documentWriter: createDocumentWriter(),
     fileStore: createFileStore(),
     links: createLinks(),
     location: createLocation(),

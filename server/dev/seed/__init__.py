@@ -5,9 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.database import Database
 from app.resources import Resources
-from dev.seed import bookings, clubs, garages, partners, passports, travel
+from dev.seed import bookings, clubs, fuel, garages, partners, passports, reminders, travel
 
-SEED_MODULES = [garages, partners, bookings, clubs, travel, passports]
+SEED_MODULES = [garages, partners, bookings, clubs, travel, fuel, reminders, passports]
 TABLES_FILLED_BY_MIGRATIONS = {"alembic_version", "cities"}
 
 

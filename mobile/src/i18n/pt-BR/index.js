@@ -4,7 +4,9 @@ import bookings from './bookings';
 import checkins from './checkins';
 import clubs from './clubs';
 import common from './common';
+import costs from './costs';
 import fipe from './fipe';
+import fuel from './fuel';
 import garage from './garage';
 import health from './health';
 import identity from './identity';
@@ -19,7 +21,10 @@ import partners from './partners';
 import partnerSettings from './partnerSettings';
 import passport from './passport';
 import permissions from './permissions';
+import reminders from './reminders';
+import reports from './reports';
 import rewards from './rewards';
+import rides from './rides';
 import settings from './settings';
 import subscription from './subscription';
 import trips from './trips';
@@ -33,7 +38,9 @@ export default {
   checkins,
   clubs,
   common,
+  costs,
   fipe,
+  fuel,
   garage,
   health,
   identity,
@@ -48,7 +55,10 @@ export default {
   partners,
   passport,
   permissions,
+  reminders,
+  reports,
   rewards,
+  rides,
   settings,
   subscription,
   trips,
