@@ -72,6 +72,7 @@ export function useDeleteBike(bikeId) {
     onSuccess: () => {
       queryClient.removeQueries({ queryKey: [...BIKES_KEY, bikeId] });
       queryClient.setQueryData(BIKES_KEY, (bikes) => bikes?.filter((bike) => bike.id !== bikeId));
+      refreshBikes(queryClient);
     },
   });
 }

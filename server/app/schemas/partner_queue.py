@@ -20,6 +20,7 @@ class QueueSummary(Schema):
     rating_count: int
     request_count: int
     today: dt.date
+    utc_offset_min: UtcOffsetMin
     days: list[QueueDayCount] = Field(description="The last week and every bookable date.")
 
 

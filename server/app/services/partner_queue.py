@@ -17,7 +17,7 @@ from app.schemas.common import Page
 from app.schemas.partner_queue import QueueDay, QueueDayCount, QueueSummary
 from app.services.booking_views import build_public_booking, build_public_bookings
 from app.services.opening_hours import get_local_date
-from app.services.slots import MAX_LEAD_TIME
+from app.services.slots import MAX_LEAD_TIME, get_utc_offset_min
 from app.services.time_blocks import list_time_blocks
 
 PAST_DAY_COUNT = 7
@@ -47,6 +47,7 @@ async def get_summary(session: AsyncSession, partner: Partner) -> QueueSummary:
         rating_count=partner.rating_count,
         request_count=request_count,
         today=today,
+        utc_offset_min=get_utc_offset_min(partner, get_now()),
         days=[QueueDayCount(date=day, booking_count=counts.get(day, 0)) for day in days],
     )
 

@@ -12,5 +12,5 @@ export default {
     records: 'Keep invoices and history',
   },
   maintenance: 'Maintenance',
-  log: 'Log',
+  history: 'Service history',
 };

@@ -12,5 +12,5 @@ export default {
     records: 'Guarde notas e histórico',
   },
   maintenance: 'Manutenção',
-  log: 'Registrar',
+  history: 'Histórico de serviços',
 };

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import { describeRemaining, HEALTH_TONES, MAINTENANCE_ICONS } from '../../utils/maintenance';
 
-/** The bike's most urgent item, if it is overdue or nearly due. */
-export default function DueBanner({ bike }) {
+/** The bike's most urgent item that is overdue or nearly due, and not yet booked. */
+export default function DueBanner({ bike, openBookings }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [item] = bike.health.items;
-  if (item.status !== 'overdue' && item.status !== 'due_soon') return null;
+  const bookedTypes = openBookings
+    .filter((booking) => booking.bikeId === bike.id)
+    .flatMap((booking) => booking.maintenanceTypes);
+  const item = bike.health.items.find(({ type }) => !bookedTypes.includes(type));
+  if (item?.status !== 'overdue' && item?.status !== 'due_soon') return null;
 
   return (
     <Banner
@@ -18,8 +21,9 @@ export default function DueBanner({ bike }) {
       title={t(`health.${item.status}.${item.type}`)}
       message={describeRemaining(item)}
       action={{
-        label: t('garage.log'),
-        onPress: () => navigation.navigate('EntryForm', { bikeId: bike.id, type: item.type }),
+        label: t('bookings.book'),
+        onPress: () =>
+          navigation.navigate('ServiceSearch', { bikeId: bike.id, maintenanceType: item.type }),
       }}
     />
   );

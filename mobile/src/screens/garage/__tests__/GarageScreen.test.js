@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildBooking } from '../../../../test/bookingFixtures';
 import { buildGarageApi, OVERDUE_OIL } from '../../../../test/garageFixtures';
 import { buildPage, failToConnect } from '../../../../test/mockApi';
 import renderScreen, { tap } from '../../../../test/renderScreen';
@@ -37,9 +38,28 @@ test('the model year 32000 shows as 0 km', async () => {
   expect(await screen.findByText('Honda · 0 km')).toBeOnTheScreen();
 });
 
-test('an overdue item opens the form with its type', async () => {
+test('an overdue item leads to the workshops that offer it', async () => {
   const api = buildGarageApi({ healthItem: OVERDUE_OIL });
   const { destinations } = await renderScreen(GarageScreen, { api });
-  await tap('Log');
-  expect(destinations).toEqual([{ name: 'EntryForm', params: { bikeId: 'bike-1', type: 'oil' } }]);
+  await tap('Book');
+  expect(destinations).toEqual([
+    { name: 'ServiceSearch', params: { bikeId: 'bike-1', maintenanceType: 'oil' } },
+  ]);
+});
+
+test('an open booking leads to its detail', async () => {
+  const api = { ...buildGarageApi(), 'GET /me/open-bookings': buildPage([buildBooking()]) };
+  const { destinations } = await renderScreen(GarageScreen, { api });
+  await tap(/Oil change/);
+  expect(destinations).toEqual([{ name: 'BookingDetail', params: { bookingId: 'booking-1' } }]);
+});
+
+test('an overdue item that is already booked has no banner', async () => {
+  const api = {
+    ...buildGarageApi({ healthItem: OVERDUE_OIL }),
+    'GET /me/open-bookings': buildPage([buildBooking()]),
+  };
+  await renderScreen(GarageScreen, { api });
+  await screen.findByText('Oil change');
+  expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
 });

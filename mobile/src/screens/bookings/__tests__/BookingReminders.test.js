@@ -1,0 +1,45 @@
+import { buildBooking, receiveEvent } from '../../../../test/bookingFixtures';
+import { buildPage } from '../../../../test/mockApi';
+import renderScreen, { advanceTime } from '../../../../test/renderScreen';
+import BookingReminders from '../BookingReminders';
+
+async function renderReminders({ notifiesReminders = true } = {}) {
+  const result = await renderScreen(BookingReminders, {
+    api: {
+      'GET /me': { notifiesReminders },
+      'GET /me/open-bookings': buildPage([
+        buildBooking({ status: 'confirmed' }),
+        buildBooking({ id: 'booking-2', status: 'requested' }),
+      ]),
+    },
+    adapters: { permissions: { getStatus: async () => 'granted' } },
+  });
+  await advanceTime(20);
+  return { ...result, replaceScheduled: result.adapters.notifications.replaceScheduled };
+}
+
+test('a confirmed booking has a reminder an hour before its slot', async () => {
+  const { replaceScheduled } = await renderReminders();
+  expect(replaceScheduled).toHaveBeenLastCalledWith('bookings', [
+    {
+      id: 'booking-1',
+      date: new Date('2026-06-16T16:00:00Z'),
+      title: 'Your slot is at 14:00',
+      body: 'Oil change at Ponto Morto',
+      screen: 'BookingDetail',
+      screenParams: { bookingId: 'booking-1' },
+    },
+  ]);
+});
+
+test('a cancellation removes the reminder', async () => {
+  const { api, replaceScheduled } = await renderReminders();
+  api.handlers['GET /me/open-bookings'] = buildPage([]);
+  await receiveEvent('booking.status', { bookingId: 'booking-1', status: 'canceled' });
+  expect(replaceScheduled).toHaveBeenLastCalledWith('bookings', []);
+});
+
+test('a rider who turned reminders off has none', async () => {
+  const { replaceScheduled } = await renderReminders({ notifiesReminders: false });
+  expect(replaceScheduled).toHaveBeenLastCalledWith('bookings', []);
+});

@@ -1,0 +1,23 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { BIKES_KEY } from '../../api/bikes';
+import { BOOKINGS_KEY } from '../../api/bookings';
+import { HISTORY_KEY } from '../../api/history';
+import { QUEUE_KEY } from '../../api/partnerQueue';
+import useRealtimeEvent from '../../realtime/useRealtimeEvent';
+
+/** Refetches what a booking event makes stale. Call it once, while a user is signed in. */
+export default function useBookingEvents() {
+  const queryClient = useQueryClient();
+
+  function refreshQueries(...queryKeys) {
+    for (const queryKey of queryKeys) queryClient.invalidateQueries({ queryKey });
+  }
+
+  useRealtimeEvent('booking.status', ({ status }) =>
+    // A completion also changes the km, score and entries of the bike.
+    refreshQueries(BOOKINGS_KEY, QUEUE_KEY, status === 'completed' ? BIKES_KEY : HISTORY_KEY),
+  );
+  useRealtimeEvent('queue.changed', () => refreshQueries(QUEUE_KEY));
+  useRealtimeEvent('connected', () => refreshQueries(BOOKINGS_KEY, QUEUE_KEY, HISTORY_KEY));
+}
