@@ -26,6 +26,7 @@ export function useQrSeedRenewal(options) {
   return useQuery({
     queryKey: [...QR_SEED_KEY, 'renewed'],
     queryFn: () => renewQrSeed(secureStore, userId),
+    enabled: Boolean(userId),
     staleTime: RENEWAL_INTERVAL_MS,
     meta: MEMORY_ONLY,
     ...options,

@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager, suppress
 import asyncpg
 import structlog
 from pydantic import ValidationError
+from sqlalchemy import make_url
 
 from app.events.hub import EventHub
 from app.events.messages import CHANNEL, CHANNEL_MESSAGE_ADAPTER
@@ -22,7 +23,9 @@ logger = structlog.get_logger()
 
 class ChannelListener:
     def __init__(self, database_url: str, hub: EventHub) -> None:
-        self._database_url = database_url
+        # asyncpg rejects a scheme with a driver suffix, which the pool accepts.
+        url = make_url(database_url).set(drivername="postgresql")
+        self._database_url = url.render_as_string(hide_password=False)
         self._hub = hub
         self._retry_delay = MIN_RETRY_DELAY_SECONDS
 
@@ -30,7 +33,8 @@ class ChannelListener:
         while True:
             try:
                 await self._listen_until_disconnected()
-            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            except Exception as error:
+                # If this task ended, the worker would deliver no event until its restart.
                 logger.warning("listen_failed", error=type(error).__name__)
             await asyncio.sleep(self._retry_delay)
             self._retry_delay = min(self._retry_delay * 2, MAX_RETRY_DELAY_SECONDS)

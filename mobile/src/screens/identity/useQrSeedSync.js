@@ -10,11 +10,10 @@ import { removeQrSeed } from '../../stores/qrSeed';
 export default function useQrSeedSync() {
   const { secureStore } = useAdapters();
   const queryClient = useQueryClient();
-  useQrSeedRenewal();
+  const { refetch } = useQrSeedRenewal();
 
-  useRealtimeEvent('connected', () =>
-    queryClient.refetchQueries({ queryKey: QR_SEED_KEY, stale: true }, { cancelRefetch: false }),
-  );
+  // The seed may have been rotated, or the device's clock changed, while there was no socket.
+  useRealtimeEvent('connected', () => refetch({ cancelRefetch: false }));
 
   useRealtimeEvent('qr_seed.rotated', async () => {
     await removeQrSeed(secureStore);

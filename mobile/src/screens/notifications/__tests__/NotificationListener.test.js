@@ -93,10 +93,10 @@ test('the tap that launched the app opens its screen', async () => {
   expect(navigationRef.getCurrentRoute()).toMatchObject(EXPECTED_ROUTE);
 });
 
-test('a rotated QR seed is replaced on the device', async () => {
+test.each(['connected', 'qr_seed.rotated'])('the %s event renews the QR seed', async (name) => {
   const { api, adapters } = await renderListener();
   api.handlers['POST /me/qr-seed'] = buildQrSeed({ seed: 'seed-2' });
-  await runAndSettle(() => adapters.sockets.opened[0].emit('qr_seed.rotated'));
+  await runAndSettle(() => adapters.sockets.opened[0].emit(name));
   expect(JSON.parse(await adapters.secureStore.getItem('qrSeed')).seed).toBe('seed-2');
 });
 
