@@ -22,8 +22,8 @@ defineTour('settings', async ({ page, capture }) => {
   }
   await page.getByRole('button', { name: 'Sair da conta' }).scrollIntoViewIfNeeded();
   await capture('settings-end');
-  await tap(page, /^Tema/);
-  await capture('settings-theme');
+  await tap(page, 'English', 'radio');
+  await capture('settings-language');
 });
 
 defineTour('legal pages', async ({ page, capture }) => {

@@ -21,6 +21,17 @@ from tests.account_support import (
     send_deletion,
     sign_up_by_phone,
 )
+from tests.booking_support import create_booking, post_review
+from tests.club_support import (
+    add_member,
+    create_club,
+    create_comment,
+    create_post,
+    list_posts,
+    post_report,
+)
+from tests.partner_support import create_partner
+from tests.subscription_support import subscribe
 from tests.support import (
     START_TIME,
     create_bike,
@@ -32,6 +43,7 @@ from tests.support import (
     upload_image,
     upload_pdf,
 )
+from tests.travel_support import create_checkin, create_trip
 
 NAME = "Zuleica Quintanilha"
 PLATE = "ZQZ9Z99"
@@ -51,14 +63,29 @@ async def find_tables_with_text(resources, texts):
 
 
 @pytest.fixture
-async def active_rider(app, resources, other_rider):
+async def club(app, other_rider):
+    return await create_club(app, other_rider)
+
+
+@pytest.fixture
+async def active_rider(app, resources, other_rider, club):
     """A rider with data in many tables. rider.identifiers lists what identifies them."""
-    rider = await sign_up(app, name=NAME)
+    rider = await add_member(app, other_rider, club, name=NAME)
     user_id = UUID(rider.user["id"])
     get_json(await put_phone(rider))
     bike = await create_bike(rider, plate=PLATE, photoIds=[(await upload_image(rider))["id"]])
     await create_entry(rider, bike, notes=NOTES, attachmentIds=[(await upload_pdf(rider))["id"]])
     await upload_image(rider)
+    await create_checkin(rider, caption=NOTES)
+    await create_trip(rider)
+    await subscribe(rider)
+    post = await create_post(rider, club, text=NOTES, photoId=(await upload_image(rider))["id"])
+    await create_comment(rider, post, text=NOTES)
+    (await post_report(other_rider, "post", post)).raise_for_status()
+    owner = await create_partner(app)
+    booking = await create_booking(rider, bike, owner, status="completed")
+    get_json(await post_review(rider, booking, comment=NOTES))
+    await create_booking(rider, bike, owner, "14:00")
     async with resources.database.open_transaction() as session:
         await record_audit(session, UUID(other_rider.user["id"]), "warn_user", user_id, NAME)
         await try_increment_counter(session, f"any:{user_id}", 1, START_TIME + timedelta(days=99))
@@ -97,9 +124,22 @@ async def test_phone_only_account_is_not_deleted_without_a_fresh_code(app, clock
     assert (await send_deletion(rider, **proof)).status_code == 403
 
 
+async def test_deletion_hides_club_posts_at_once(active_rider, other_rider, club):
+    await delete_account(active_rider)
+    assert await list_posts(other_rider, club) == []
+
+
 async def test_search_finds_the_rider_before_erasure(active_rider, resources):
     table_names = await find_tables_with_text(resources, active_rider.identifiers)
-    assert {"users", "bikes", "media", "audit_entries", "rate_limit_counters"} <= set(table_names)
+    assert {
+        "users",
+        "media",
+        "posts",
+        "checkins",
+        "reviews",
+        "audit_entries",
+        "rate_limit_counters",
+    } <= set(table_names)
 
 
 async def test_erasure_leaves_no_identifying_row(active_rider, resources):

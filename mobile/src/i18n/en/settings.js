@@ -31,8 +31,8 @@ export default {
   notifiesBookings: { title: 'Bookings', hint: 'Confirmation and progress' },
   notifiesReminders: { title: 'Reminders', hint: 'Appointments and maintenance' },
   notifiesClubs: { title: 'Clubs', hint: 'Requests and news' },
-  theme: { title: 'Theme', system: 'Same as the phone', light: 'Light', dark: 'Dark' },
-  language: { title: 'Language', system: 'Same as the phone', 'pt-BR': 'Português', en: 'English' },
+  theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  language: { title: 'Language', system: 'System', 'pt-BR': 'Português', en: 'English' },
   routes: {
     Subscription: 'Subscription',
     Sync: 'Sync',

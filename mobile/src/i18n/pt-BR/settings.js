@@ -32,8 +32,8 @@ export default {
   notifiesBookings: { title: 'Agendamentos', hint: 'Confirmação e andamento' },
   notifiesReminders: { title: 'Lembretes', hint: 'Horários e manutenções' },
   notifiesClubs: { title: 'Motoclubes', hint: 'Pedidos e novidades' },
-  theme: { title: 'Tema', system: 'Igual ao do celular', light: 'Claro', dark: 'Escuro' },
-  language: { title: 'Idioma', system: 'Igual ao do celular', 'pt-BR': 'Português', en: 'English' },
+  theme: { title: 'Tema', system: 'Sistema', light: 'Claro', dark: 'Escuro' },
+  language: { title: 'Idioma', system: 'Sistema', 'pt-BR': 'Português', en: 'English' },
   routes: {
     Subscription: 'Assinatura',
     Sync: 'Sincronização',

@@ -37,7 +37,6 @@ export default function CodeField({ isSms, onComplete }) {
       <OtpTextInput
         ref={inputRef}
         autoFocus
-        selectTextOnFocus
         aria-label={t('auth.code')}
         inputCount={CODE_LENGTH}
         maxLength={CODE_LENGTH + 1}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { useFeatureConfig } from '../../api/config';
@@ -12,9 +12,12 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { spacing } from '../../theme';
 
+const SHORT_SCREEN_HEIGHT = 740;
+
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { hasSms = true } = useFeatureConfig().data ?? {};
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <Screen
       hasGradient
@@ -42,8 +45,12 @@ export default function WelcomeScreen({ navigation }) {
         <Text variant="subtitle">Guidão</Text>
       </Row>
       <Stack grows style={styles.pitch}>
-        <BikeHero bodyStyle="trail" width="100%" />
-        <Text variant="title" role="heading" style={styles.headline}>
+        <BikeHero bodyStyle="trail" width={isShort ? '56%' : '100%'} />
+        <Text
+          variant={isShort ? 'subtitle' : 'title'}
+          role="heading"
+          style={!isShort && styles.headline}
+        >
           {t('auth.headline')}
         </Text>
         <Text tone="neutral">{t('auth.pitch')}</Text>

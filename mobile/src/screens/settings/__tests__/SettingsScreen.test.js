@@ -37,15 +37,13 @@ test('a notification switch moves back after a failure', async () => {
 
 test('a chosen language applies at once', async () => {
   await renderSettings();
-  await tap(/^Language/);
-  await tap('Português');
+  await tap('Português', 'radio');
   expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
 });
 
 test('a chosen theme is stored', async () => {
   await renderSettings();
-  await tap(/^Theme/);
-  await tap('Dark');
+  await tap('Dark', 'radio');
   expect(JSON.parse(await AsyncStorage.getItem('preferences')).state.theme).toBe('dark');
 });
 
