@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
 const { callApi, createAccount } = require('./api');
+const { fillField, tap } = require('./app');
 const { signInToSeed } = require('./screenshots');
 
 const SAO_PAULO = { address: 'Rua de Teste, 100', cityCode: 3550308, lat: -23.5505, lng: -46.6333 };
@@ -51,4 +52,42 @@ async function createPartner({ service, ...fields } = {}) {
   return { ...owner, partner, service: partner.services[0] };
 }
 
-module.exports = { buildDailyHours, createApplicant, createOperator, createPartner };
+/** Chooses `label`, such as "Recife, PE", in the open city picker. */
+async function chooseCity(page, label) {
+  await fillField(page, 'Buscar cidade', label);
+  await tap(page, label);
+}
+
+async function fillApplication(page, name, cityLabel) {
+  await fillField(page, 'Nome do estabelecimento', name);
+  await fillField(page, 'CNPJ', '12abc34501de35');
+  await fillField(page, 'Telefone', '9532220000');
+  await fillField(page, 'Endereço', 'Rua de Teste, 100, Centro');
+  await tap(page, /^Cidade/);
+  await chooseCity(page, cityLabel);
+  await page.getByTestId('map').filter({ visible: true }).click();
+}
+
+/** Starts from the garage of an operator. */
+async function openPartnerAsOperator(page, name) {
+  await tap(page, /^Painel de operação/);
+  await tap(page, /^Parceiros/);
+  await fillField(page, 'Buscar por nome, cidade ou CNPJ', name);
+  await tap(page, new RegExp(name));
+}
+
+/** Starts from the garage of an owner. */
+async function openPartnerSettings(page) {
+  await tap(page, /^Painel da oficina/);
+  await tap(page, 'Ajustes da oficina');
+}
+
+module.exports = {
+  chooseCity,
+  createApplicant,
+  createOperator,
+  createPartner,
+  fillApplication,
+  openPartnerAsOperator,
+  openPartnerSettings,
+};

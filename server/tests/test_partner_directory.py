@@ -87,7 +87,8 @@ async def test_a_removed_service_is_not_searchable(app, rider):
 
 async def test_the_list_has_the_next_open_slot(app, rider):
     await create_partner(app, closures=[{"start_date": "2026-06-15", "end_date": "2026-06-15"}])
-    assert (await search_partners(rider))[0]["nextSlot"] == "2026-06-16T11:00:00Z"
+    [partner] = await search_partners(rider)
+    assert (partner["nextSlot"], partner["utcOffsetMin"]) == ("2026-06-16T11:00:00Z", -180)
 
 
 @pytest.mark.parametrize("lat", ["91", "nan", "north"])

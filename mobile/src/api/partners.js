@@ -23,7 +23,7 @@ async function readPosition(location) {
  * `filters` is `{ query, category, maintenanceType }`. `data` is `{ items, position }`: an array of
  * {@link import('./schema').NearbyPartner}, and the position of the device if it was used.
  */
-export function useNearbyPartners({ city, canLocate }, filters) {
+export function useNearbyPartners({ city, canLocate }, filters, options) {
   const queryClient = useQueryClient();
   const { location } = useAdapters();
   const usesDevice = canLocate && !city;
@@ -49,6 +49,7 @@ export function useNearbyPartners({ city, canLocate }, filters) {
     },
     placeholderData: keepPreviousData,
     meta: { isPersisted: !filters.query },
+    ...options,
   });
 }
 
@@ -61,6 +62,10 @@ export function usePartner(partnerId) {
 }
 
 /** `data` is an {@link import('./schema').OwnPartner} in any status, or null without one. */
-export function useOwnPartner() {
-  return useQuery({ queryKey: OWN_PARTNER_KEY, queryFn: () => sendRequest('GET /me/partner') });
+export function useOwnPartner(options) {
+  return useQuery({
+    queryKey: OWN_PARTNER_KEY,
+    queryFn: () => sendRequest('GET /me/partner'),
+    ...options,
+  });
 }

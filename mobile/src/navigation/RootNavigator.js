@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { getLastConsoleRoute, recordLastMode } from '../stores/lastMode';
 import { useSession } from '../stores/session';
 import { useTheme } from '../theme';
 import accountScreens from './accountScreens';
@@ -34,6 +35,13 @@ const SIGNED_IN_SCREENS = {
   ...travelScreens,
 };
 
+/** Reopens the console that the user last had open, or sign-in after an expired session. */
+function buildInitialState(userId, isExpired) {
+  if (isExpired) return { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+  const consoleRoute = userId && getLastConsoleRoute(userId);
+  return consoleRoute ? { routes: [{ name: 'Tabs' }, { name: consoleRoute }] } : undefined;
+}
+
 export default function RootNavigator() {
   const { colors, scheme } = useTheme();
   const userId = useSession((session) => session.userId);
@@ -44,16 +52,14 @@ export default function RootNavigator() {
     dark: scheme === 'dark',
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
-  const initialState = isExpired
-    ? { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] }
-    : undefined;
 
   return (
     <NavigationContainer
       key={userId}
       ref={navigationRef}
       theme={navigationTheme}
-      initialState={initialState}
+      initialState={buildInitialState(userId, isExpired)}
+      onStateChange={(state) => userId && recordLastMode(userId, state.routes)}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

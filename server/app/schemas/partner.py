@@ -138,6 +138,7 @@ class NearbyPartner(PartnerBase):
     distance_km: float
     has_benefit: bool
     next_slot: dt.datetime | None
+    utc_offset_min: int
     services: list[ServicePublic] = Field(description="Only those of maintenanceType, if given.")
 
 
@@ -155,6 +156,7 @@ class PartnerPublic(PartnerProfile):
     benefit_text: str | None = Field(description="Null unless the user is a subscriber.")
     is_open: bool
     next_slot: dt.datetime | None
+    utc_offset_min: int
 
 
 class OwnPartner(PartnerProfile):

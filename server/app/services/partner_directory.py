@@ -17,7 +17,7 @@ from app.models.user import User
 from app.schemas.partner import NearbyPartner, PartnerPublic, PartnerSearch
 from app.services.opening_hours import is_open_at
 from app.services.partner_profiles import list_services_by_partner, load_profile_fields
-from app.services.slots import find_next_slots
+from app.services.slots import find_next_slots, get_utc_offset_min
 from app.services.subscriptions import match_subscriber
 from app.text import build_search_key
 
@@ -51,6 +51,7 @@ async def search_partners(
             distance_km=round(2 * EARTH_RADIUS_KM * math.asin(chord / 2), 2),
             has_benefit=bool(partner.benefit_text),
             next_slot=next_slots[partner.id],
+            utc_offset_min=get_utc_offset_min(partner, get_now()),
             services=services_by_partner[partner.id],
         )
         for partner, chord in rows
@@ -75,6 +76,7 @@ async def get_public_partner(
         has_benefit=bool(partner.benefit_text),
         is_open=is_open_at(partner, get_now()),
         next_slot=next_slots[partner.id],
+        utc_offset_min=get_utc_offset_min(partner, get_now()),
     )
 
 
