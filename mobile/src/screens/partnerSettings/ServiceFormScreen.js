@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -66,18 +66,22 @@ function ServiceForm({ partner, title, serviceId }) {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    // A clean form closes without the discard question.
-    form.reset(form.getValues());
-    await removeService.mutateAsync();
-    finishEditing(t('partnerSettings.services.removed'));
+    if (isConfirmed) await removeService.mutateAsync();
   });
+
+  // Closes after the render that turns confirmsDiscard off, so that edits raise no question.
+  const isRemoved = removeService.isSuccess;
+  const finishRemoval = useEffectEvent(() => finishEditing(t('partnerSettings.services.removed')));
+  useEffect(() => {
+    if (isRemoved) finishRemoval();
+  }, [isRemoved]);
 
   return (
     <FormScreen
       form={form}
       title={title}
       subtitle={partner.name}
+      confirmsDiscard={!isRemoved}
       onSubmit={saveValues}
       actions={
         service && (
