@@ -80,7 +80,7 @@ function ShareBar({ checkin }) {
   });
 
   return (
-    <Row wraps gap="sm">
+    <Row wraps gap="sm" align="stretch">
       <Button
         grows
         isCompact

@@ -57,7 +57,7 @@ export default function TripDetailScreen({ navigation, route }) {
         />
       }
       footer={
-        <Row wraps gap="sm">
+        <Row wraps gap="sm" align="stretch">
           <Button grows icon="waze" label="Waze" onPress={() => openUrl.run(wazeUrl)} />
           <Button
             grows
