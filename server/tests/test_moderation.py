@@ -2,6 +2,7 @@ import pytest
 from sqlmodel import select
 
 from app.models.audit import AuditEntry
+from tests.booking_support import create_booking, post_review
 from tests.club_support import (
     add_member,
     assert_no_content,
@@ -16,7 +17,7 @@ from tests.club_support import (
     list_posts,
     post_report,
 )
-from tests.partner_support import make_operator
+from tests.partner_support import create_partner, make_operator
 from tests.support import get_error, list_items, upload_image
 
 
@@ -173,6 +174,17 @@ async def test_hidden_comment_is_unlisted(reader, author, operator, post):
     comment = await create_comment(author, post)
     await report_and_decide(reader, operator, "comment", comment, "hide")
     assert await list_comments(reader, post) == []
+
+
+async def test_hidden_review_text_is_unlisted(app, rider, bike, other_rider, operator):
+    owner = await create_partner(app)
+    booking = await create_booking(rider, bike, owner, status="completed")
+    await post_review(rider, booking, comment="Texto ofensivo")
+    reviews_path = f"/partners/{owner.partner['id']}/reviews"
+    [review] = await list_items(other_rider, reviews_path)
+    report = await report_and_decide(other_rider, operator, "review", review, "hide")
+    assert report["contentText"] == "Texto ofensivo"
+    assert "Texto ofensivo" not in (await other_rider.get(reviews_path)).text
 
 
 async def test_hidden_club_is_in_no_list(reader, operator, club, post):

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.club import Club, ClubMember
@@ -26,3 +27,5 @@ async def handle_deletion_request(
     session: AsyncSession, resources: Resources, user_id: UUID
 ) -> None:
     await release_administered_clubs(session, resources.media_storage, user_id)
+    # A report holds a copy of the user's text.
+    await session.exec(delete(Report).where(col(Report.author_id) == user_id))

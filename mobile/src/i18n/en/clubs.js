@@ -1,8 +1,8 @@
 export default {
   age: {
     now: 'just now',
-    minutes: '{{minuteCount}} min ago',
-    hours: '{{hourCount}} h ago',
+    minutes: '{{minuteCount}}\u00a0min ago',
+    hours: '{{hourCount}}\u00a0h ago',
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
   },
@@ -50,7 +50,7 @@ export default {
     rejected: 'Request rejected',
     reason: 'Reason for the rejection',
     resubmit: 'Edit and resend',
-    sentAt: 'Sent · {{age}}',
+    sentAt: 'Sent: {{age}}',
     blockedTitle: 'One request at a time',
     withdraw: 'Withdraw request',
     withdrawTitle: 'Withdraw the request?',

@@ -1,10 +1,10 @@
 export default {
   age: {
     now: 'agora',
-    minutes: 'há {{minuteCount}} min',
-    hours: 'há {{hourCount}} h',
-    days_one: 'há {{count}} dia',
-    days_other: 'há {{count}} dias',
+    minutes: 'há\u00a0{{minuteCount}}\u00a0min',
+    hours: 'há\u00a0{{hourCount}}\u00a0h',
+    days_one: 'há\u00a0{{count}}\u00a0dia',
+    days_other: 'há\u00a0{{count}}\u00a0dias',
   },
   home: {
     title: 'Comunidade',
@@ -13,7 +13,7 @@ export default {
     clubCount_other: '{{count}} clubes',
     planTrip: 'Planejar viagem',
     checkIn: 'Fazer check-in',
-    findClub: 'Encontrar clube',
+    findClub: 'Buscar clubes',
     ownClubs: 'Seus clubes',
     latestPosts: 'Últimas publicações',
     noClubsTitle: 'Rodar junto é melhor',
@@ -52,7 +52,7 @@ export default {
     rejected: 'Pedido recusado',
     reason: 'Motivo da recusa',
     resubmit: 'Corrigir e reenviar',
-    sentAt: 'Enviado · {{age}}',
+    sentAt: 'Envio: {{age}}',
     blockedTitle: 'Um pedido de cada vez',
     withdraw: 'Desistir do pedido',
     withdrawTitle: 'Desistir do pedido?',

@@ -83,9 +83,13 @@ function ReportActions({ report }) {
 
   return (
     <Stack gap="xs">
-      <Row wraps gap="sm">
-        <Button grows isCompact variant="outline" {...buildButtonProps('dismiss')} />
-        <Button grows isCompact variant="strong" {...buildButtonProps('hide')} />
+      <Row gap="sm">
+        <Stack grows>
+          <Button isCompact variant="outline" {...buildButtonProps('dismiss')} />
+        </Stack>
+        <Stack grows>
+          <Button isCompact variant="strong" {...buildButtonProps('hide')} />
+        </Stack>
       </Row>
       <Button isCompact variant="link" {...buildButtonProps('suspend')} />
     </Stack>

@@ -154,8 +154,8 @@ describe('post form', () => {
 
 test.each([
   [0, 'just now'],
-  [59, '59 min ago'],
-  [60, '1 h ago'],
+  [59, '59\u00a0min ago'],
+  [60, '1\u00a0h ago'],
   [24 * 60, '1 day ago'],
   [7 * 24 * 60, '08/06/2026'],
 ])('an age of %d minutes reads %p', async (minuteCount, expected) => {
