@@ -8,6 +8,7 @@ import accountScreens from './accountScreens';
 import authScreens from './authScreens';
 import bookingScreens from './bookingScreens';
 import communityScreens from './communityScreens';
+import costScreens from './costScreens';
 import garageScreens from './garageScreens';
 import identityScreens from './identityScreens';
 import navigationRef from './navigationRef';
@@ -15,6 +16,7 @@ import notificationScreens from './notificationScreens';
 import offlineScreens from './offlineScreens';
 import partnerScreens from './partnerScreens';
 import passportScreens from './passportScreens';
+import reminderScreens from './reminderScreens';
 import RiderTabs from './RiderTabs';
 import SignedInServices from './SignedInServices';
 import travelScreens from './travelScreens';
@@ -33,6 +35,8 @@ const SIGNED_IN_SCREENS = {
   ...passportScreens,
   ...communityScreens,
   ...travelScreens,
+  ...costScreens,
+  ...reminderScreens,
 };
 
 /** Reopens the console that the user last had open, or sign-in after an expired session. */

@@ -1,3 +1,3 @@
 export default function createDocumentWriter() {
-  return {};
+  return { cssPageMargin: '40pt', writePdf: jest.fn(async ({ name }) => `file:///cache/${name}`) };
 }

@@ -1,10 +1,13 @@
-"""The values of a bike that derive from its readings and maintenance entries."""
+"""The values of a bike that derive from its readings, maintenance entries and fuel fills."""
 
-from sqlalchemy import func, union_all
+from uuid import UUID
+
+from sqlalchemy import Subquery, func, union_all
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.bike import Bike, OdometerReading
+from app.models.fuel import FuelFill
 from app.models.maintenance import MaintenanceEntry
 from app.services.health_score import DEFAULT_INTERVALS
 
@@ -15,15 +18,18 @@ async def recompute_bike(session: AsyncSession, bike: Bike) -> None:
     await _recompute_service_baselines(session, bike)
 
 
-async def _recompute_current_km(session: AsyncSession, bike: Bike) -> None:
-    records = union_all(
-        select(col(OdometerReading.km), col(OdometerReading.date)).where(
-            OdometerReading.bike_id == bike.id
-        ),
-        select(col(MaintenanceEntry.km), col(MaintenanceEntry.date)).where(
-            MaintenanceEntry.bike_id == bike.id
-        ),
+def select_odometer_records(bike_id: UUID) -> Subquery:
+    """Return the km and date of every reading, maintenance entry and fuel fill of the bike."""
+    return union_all(
+        *(
+            select(col(table.km), col(table.date)).where(table.bike_id == bike_id)
+            for table in (OdometerReading, MaintenanceEntry, FuelFill)
+        )
     ).subquery()
+
+
+async def _recompute_current_km(session: AsyncSession, bike: Bike) -> None:
+    records = select_odometer_records(bike.id)
     statement = select(records.c.km, records.c.date).order_by(
         records.c.km.desc(), records.c.date.desc()
     )

@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Costs',
+  hint: 'Cost per km and monthly spending',
+  perKm: 'True cost per km',
+  incomplete: 'Some data is missing',
+  distance: '{{km}} ridden in the last 12 months',
+  components: { fuel: 'Fuel', maintenance: 'Maintenance', depreciation: 'Depreciation' },
+  missing: {
+    full_tanks: 'Log two full tanks in a row.',
+    distance: 'This needs 300 km and 30 days of records.',
+    maintenance_cost: 'Log a maintenance entry with its cost.',
+    fipe_code: 'Edit the bike and choose its model in the FIPE table.',
+    fipe_history: 'FIPE does not have 3 months of values for this model yet.',
+  },
+  average: '{{consumption}} on average',
+  viewFills: 'View the fuel log',
+  spendingIn: 'Spent in {{month}}',
+  chart: 'Spending per month',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  yearTotal: '12-month total',
+  noSpendingTitle: 'No spending in 12 months',
+  noSpendingMessage: 'Log fill-ups and maintenance to see the chart month by month.',
+  explanation:
+    'The figures cover the last 12 months. Depreciation is an estimate from the FIPE trend, and is zero when the bike gains value. Insurance and taxes are not included.',
+};

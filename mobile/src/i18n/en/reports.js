@@ -1,1 +1,31 @@
-export default {};
+export default {
+  title: 'Resale report',
+  hint: 'A PDF for the buyer, and spreadsheets',
+  headline: 'Show that the bike was cared for',
+  contents: 'Health, FIPE value, odometer and every maintenance entry in one PDF.',
+  entries: 'Entries',
+  verified: 'Verified',
+  noEntries: 'No maintenance has been logged.',
+  options: { showsCosts: 'Show costs', showsPlate: 'Show plate', showsNotes: 'Show notes' },
+  privacy:
+    'The PDF has no account details and no location. Phone numbers and e-mail addresses in your notes are removed.',
+  sharePdf: 'Share PDF',
+  spreadsheets: 'Spreadsheets',
+  csvTitles: { maintenance: 'Export maintenance', fills: 'Export fill-ups' },
+  csvHint: 'A CSV with every record',
+  fileNames: { report: 'report', maintenance: 'maintenance', fills: 'fuel' },
+  pdf: {
+    fipeValue: 'FIPE value',
+    noFipeValue: 'No FIPE model',
+    verifiedCount: 'Verified: {{verifiedCount}}',
+    odometerHistory: 'Odometer history',
+    maintenanceHistory: 'Maintenance history',
+    km: 'Km',
+    service: 'Service',
+    doneBy: 'Done by',
+    owner: 'Owner',
+    totalCost: 'Total maintenance:',
+    disclaimer:
+      'In a verified entry, a Guidão partner workshop recorded the service, date and km. The owner supplied everything else. The health score measures whether maintenance is up to date, and does not replace an inspection.',
+  },
+};

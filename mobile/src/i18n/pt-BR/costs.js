@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Custos',
+  hint: 'Custo por km e gastos do mês',
+  perKm: 'Custo real por km',
+  incomplete: 'Ainda faltam dados',
+  distance: '{{km}} rodados nos últimos 12 meses',
+  components: { fuel: 'Combustível', maintenance: 'Manutenção', depreciation: 'Desvalorização' },
+  missing: {
+    full_tanks: 'Registre dois tanques cheios seguidos.',
+    distance: 'É preciso ter 300 km e 30 dias de registros.',
+    maintenance_cost: 'Registre uma manutenção com o custo.',
+    fipe_code: 'Edite a moto e escolha o modelo na tabela FIPE.',
+    fipe_history: 'A FIPE ainda não tem 3 meses de valores deste modelo.',
+  },
+  average: 'Média de {{consumption}}',
+  viewFills: 'Ver abastecimentos',
+  spendingIn: 'Gastos em {{month}}',
+  chart: 'Gastos por mês',
+  previousMonth: 'Mês anterior',
+  nextMonth: 'Próximo mês',
+  yearTotal: 'Total em 12 meses',
+  noSpendingTitle: 'Nenhum gasto em 12 meses',
+  noSpendingMessage: 'Registre abastecimentos e manutenções para ver o gráfico mês a mês.',
+  explanation:
+    'As contas usam os últimos 12 meses. A desvalorização é uma estimativa pela tendência da tabela FIPE, e fica em zero quando a moto valoriza. Seguro e impostos não entram.',
+};

@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: 'Relatório de venda',
+  hint: 'PDF para o comprador e planilhas',
+  headline: 'Mostre que a moto foi bem cuidada',
+  contents: 'Saúde, valor FIPE, quilometragem e todas as manutenções em um PDF.',
+  entries: 'Manutenções',
+  verified: 'Verificadas',
+  noEntries: 'Nenhuma manutenção registrada.',
+  options: {
+    showsCosts: 'Mostrar custos',
+    showsPlate: 'Mostrar placa',
+    showsNotes: 'Mostrar observações',
+  },
+  privacy:
+    'O PDF não traz dados da sua conta nem localização. Telefones e e-mails escritos nas observações são removidos.',
+  sharePdf: 'Compartilhar PDF',
+  spreadsheets: 'Planilhas',
+  csvTitles: { maintenance: 'Exportar manutenções', fills: 'Exportar abastecimentos' },
+  csvHint: 'CSV com todos os registros',
+  fileNames: { report: 'relatorio', maintenance: 'manutencoes', fills: 'abastecimentos' },
+  pdf: {
+    fipeValue: 'Valor FIPE',
+    noFipeValue: 'Sem modelo FIPE',
+    verifiedCount: 'Verificadas: {{verifiedCount}}',
+    odometerHistory: 'Histórico de quilometragem',
+    maintenanceHistory: 'Histórico de manutenção',
+    km: 'Km',
+    service: 'Serviço',
+    doneBy: 'Feito por',
+    owner: 'Proprietário',
+    totalCost: 'Total em manutenção:',
+    disclaimer:
+      'Nos registros verificados, o serviço, a data e o km foram lançados por uma oficina parceira do Guidão. Os demais dados foram informados pelo proprietário. A nota de saúde mede se a manutenção está em dia e não substitui uma vistoria.',
+  },
+};

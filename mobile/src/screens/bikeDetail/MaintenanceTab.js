@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import mergeTimelines from './mergeTimelines';
 import RecordRow from './RecordRow';
+import { isFill } from '../../api/fuel';
 import { useEntries, useMaintenanceTotals } from '../../api/maintenance';
 import { useReadings } from '../../api/readings';
 import ChipBar from '../../components/ChipBar';
@@ -37,7 +38,7 @@ export default function MaintenanceTab({ bike }) {
   const timeline = mergeTimelines(queries);
   const queuedRecords = [
     ...useQueuedRecords('entry', bike.id),
-    ...useQueuedRecords('reading', bike.id),
+    ...useQueuedRecords('reading', bike.id).filter((record) => !isFill(record)),
   ]
     .filter((record) => matchesFilter(record, filter))
     .sort((first, second) => second.queuedItem.createdAt - first.queuedItem.createdAt);

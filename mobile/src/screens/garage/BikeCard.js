@@ -11,6 +11,7 @@ import ScoreRing from '../../components/ScoreRing';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { useLatestKm } from '../../offline/queuedRecords';
 import { spacing } from '../../theme';
 import { formatModelYear, joinDetails } from '../../utils/bikes';
 import { formatKm, formatWholeMoney } from '../../utils/numbers';
@@ -20,6 +21,7 @@ const LONG_NAME_LENGTH = 22;
 export default function BikeCard({ bike }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { currentKm } = useLatestKm(bike);
   const openScreen = (name) => navigation.navigate(name, { bikeId: bike.id });
 
   return (
@@ -40,7 +42,7 @@ export default function BikeCard({ bike }) {
               {bike.model}
             </Text>
             <Text variant="caption" tone="neutral">
-              {joinDetails(formatKm(bike.currentKm), bike.fipeQuote && 'FIPE\u00A0')}
+              {joinDetails(formatKm(currentKm), bike.fipeQuote && 'FIPE\u00A0')}
               {bike.fipeQuote && (
                 <Text variant="captionStrong">{formatWholeMoney(bike.fipeQuote.valueBRL)}</Text>
               )}
@@ -54,23 +56,32 @@ export default function BikeCard({ bike }) {
           </Stack>
         </Row>
       </Touchable>
-      <Row wraps gap="sm" style={styles.actions}>
+      <Stack gap="sm" style={styles.actions}>
         <Button
-          grows
           isCompact
           icon="plus"
           label={t('garage.maintenance')}
           onPress={() => openScreen('EntryForm')}
         />
-        <Button
-          grows
-          isCompact
-          variant="outline"
-          icon="speedometer"
-          label={t('maintenance.updateKm')}
-          onPress={() => openScreen('ReadingForm')}
-        />
-      </Row>
+        <Row wraps gap="sm" align="stretch">
+          <Button
+            grows
+            isCompact
+            variant="outline"
+            icon="gas-station"
+            label={t('fuel.newTitle')}
+            onPress={() => openScreen('FuelForm')}
+          />
+          <Button
+            grows
+            isCompact
+            variant="outline"
+            icon="speedometer"
+            label={t('maintenance.updateKm')}
+            onPress={() => openScreen('ReadingForm')}
+          />
+        </Row>
+      </Stack>
     </DarkCard>
   );
 }
