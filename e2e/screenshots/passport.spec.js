@@ -1,6 +1,11 @@
-const { createAccount } = require('../support/api');
+const { callApi, createAccount } = require('../support/api');
 const { findText, openApp, tap } = require('../support/app');
-const { completeBookings } = require('../support/passport');
+const {
+  checkRewardCode,
+  completeBookings,
+  openCodeValidation,
+  openRewardAdmin,
+} = require('../support/passport');
 const { defineTour, signInToSeed } = require('../support/screenshots');
 
 defineTour('passport', async ({ page, capture }) => {
@@ -64,4 +69,24 @@ defineTour('level-up', async ({ page, capture }) => {
   await completeBookings(rider, 1);
   await findText(page, 'Você subiu de nível!').waitFor();
   await capture('level-up');
+});
+
+defineTour('reward editor', async ({ page, capture }) => {
+  await openRewardAdmin(page);
+  await capture('reward-admin');
+  await tap(page, /^Lavagem completa/);
+  await capture('reward-form');
+  await tap(page, /^Onde usar/);
+  await capture('reward-partner-picker');
+});
+
+defineTour('reward code', async ({ page, capture }) => {
+  const { items } = await callApi(await signInToSeed('piloto'), 'GET /redemptions');
+  await openCodeValidation(page, await signInToSeed('mecanico'));
+  await checkRewardCode(page, 'AAAA2222');
+  await findText(page, 'Código não encontrado').waitFor();
+  await capture('reward-code-unknown');
+  await checkRewardCode(page, items[0].code);
+  await findText(page, 'Marcar como usado').waitFor();
+  await capture('reward-code-result');
 });

@@ -1,7 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
 const { callApi, createBike } = require('./api');
-const { test: appTest } = require('./app');
+const { fillField, openApp, tap, test: appTest } = require('./app');
 const { createOperator, createPartner } = require('./partners');
 
 /** Earns 50 points for each booking. */
@@ -25,6 +25,24 @@ async function completeBookings(account, bookingCount) {
   }
 }
 
+async function openRewardAdmin(page) {
+  await openApp(page, await createOperator());
+  await tap(page, /^Painel de operação/);
+  await tap(page, /^Recompensas/);
+}
+
+async function openCodeValidation(page, staff) {
+  await openApp(page, staff);
+  await tap(page, /^Painel da oficina/);
+  await tap(page, 'Ler QR do piloto');
+  await tap(page, 'Validar recompensa');
+}
+
+async function checkRewardCode(page, code) {
+  await fillField(page, 'Código da recompensa', code);
+  await tap(page, 'Conferir código');
+}
+
 const test = appTest.extend({
   /** createReward(fields) adds a reward to the shared catalogue until the test ends. */
   createReward: async ({}, use) => {
@@ -41,4 +59,4 @@ const test = appTest.extend({
   },
 });
 
-module.exports = { completeBookings, test };
+module.exports = { checkRewardCode, completeBookings, openCodeValidation, openRewardAdmin, test };

@@ -1,6 +1,13 @@
 const { callApi, createBike, createEntry } = require('../support/api');
-const { expect, findText, openApp, tap } = require('../support/app');
-const { completeBookings, test } = require('../support/passport');
+const { expect, fillField, findText, openApp, tap } = require('../support/app');
+const { createPartner } = require('../support/partners');
+const {
+  checkRewardCode,
+  completeBookings,
+  openCodeValidation,
+  openRewardAdmin,
+  test,
+} = require('../support/passport');
 
 async function openPassport(page, account) {
   await openApp(page, account);
@@ -54,4 +61,58 @@ test('earned points are celebrated and reach the open passport', async ({ page, 
 
   await expect(findText(page, '+10 pontos')).toBeVisible();
   await expect(page.getByLabel('10 pontos', { exact: true })).toBeVisible();
+});
+
+test('acceptance 9: a benefit shows after a test payment', async ({ page, rider }) => {
+  const benefitText = '15% de desconto em pneus';
+  const { partner } = await createPartner({ benefitText });
+  await openApp(page, rider);
+  await tap(page, 'Oficinas', 'tab');
+  await fillField(page, 'Buscar oficina ou serviço', partner.name);
+  await tap(page, new RegExp(`^${partner.name}`));
+  await expect(findText(page, 'Assine para ver e usar')).toBeVisible();
+  await expect(page.getByText(benefitText)).toHaveCount(0);
+
+  await tap(page, 'Assinar');
+  await expect(findText(page, 'Guidão Premium')).toBeVisible();
+  await tap(page, 'Assinar');
+  await expect(findText(page, 'Você é Premium')).toBeVisible();
+  await tap(page, 'Voltar');
+  await expect(findText(page, benefitText)).toBeVisible();
+});
+
+test('staff accept a code once', async ({ page, rider, createReward }) => {
+  await completeBookings(rider, 1);
+  const reward = await createReward();
+  const { code } = await callApi(rider, 'POST /redemptions', { rewardId: reward.id });
+  await openCodeValidation(page, await createPartner());
+  await checkRewardCode(page, code.toLowerCase());
+  await tap(page, 'Marcar como usado');
+  await expect(findText(page, 'Código validado')).toBeVisible();
+
+  await tap(page, 'Conferir outro código');
+  await checkRewardCode(page, code);
+  await expect(findText(page, 'Este código já foi usado')).toBeVisible();
+});
+
+test('an operator creates, restocks and retires a reward', async ({ page }) => {
+  const rewardCard = page.getByRole('button', { name: /^Chaveiro/ });
+  await openRewardAdmin(page);
+  await tap(page, 'Nova recompensa');
+  await fillField(page, 'Nome', 'Chaveiro');
+  await fillField(page, 'Custo em pontos', '80');
+  await fillField(page, 'Estoque', '0');
+  await tap(page, 'Salvar');
+  await expect(rewardCard).toContainText('Esgotada');
+
+  await rewardCard.click();
+  await fillField(page, 'Estoque', '7');
+  await tap(page, 'Salvar');
+  await expect(rewardCard).toContainText('7 un.');
+
+  await rewardCard.click();
+  await tap(page, 'Retirar do catálogo');
+  await tap(page, 'Retirar');
+  await tap(page, 'Retiradas', 'tab');
+  await expect(rewardCard).toBeVisible();
 });

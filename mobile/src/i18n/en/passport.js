@@ -23,7 +23,7 @@ export default {
   unlockedOn: 'Unlocked on {{date}}',
   stillLocked: 'not unlocked yet',
   history: 'Points history',
-  historyHint: 'What came in, what went out, how to earn',
+  historyHint: 'Your activity and how to earn more',
   balance: 'Balance',
   lifetime: 'Earned in total',
   levelRule: 'Your level follows the total earned. Redeeming never lowers it.',

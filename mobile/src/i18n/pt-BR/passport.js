@@ -23,7 +23,7 @@ export default {
   unlockedOn: 'Conquistada em {{date}}',
   stillLocked: 'ainda não conquistada',
   history: 'Extrato de pontos',
-  historyHint: 'O que entrou, o que saiu e como ganhar',
+  historyHint: 'Seu histórico e como ganhar mais',
   balance: 'Saldo',
   lifetime: 'Total acumulado',
   levelRule: 'O nível segue o total acumulado. Resgatar não baixa o seu nível.',

@@ -41,6 +41,7 @@ export default function RewardAdminScreen({ navigation }) {
       }
     >
       <QueryList
+        key={String(isRetired)}
         query={rewards}
         empty={
           <EmptyState
