@@ -134,7 +134,7 @@ async def test_history_omits_the_bike_of_another_rider(rider, other_rider, bike,
 
 
 async def test_totals_count_each_finished_service_once(rider, bike, owner):
-    await create_entry(rider, bike, date="2025-12-31", km=9_000, costBRL="10.00")
+    await create_entry(rider, bike, date="2025-06-15", km=9_000, costBRL="10.00")
     for writes_entry in (True, False):
         booking = await create_booking(rider, bike, owner, status="ready")
         await post_completion(owner, booking, finalPriceBRL="100.00", writesEntry=writes_entry)

@@ -27,7 +27,8 @@ export function canReviewBooking({ status, review, isStaffBooking }) {
 }
 
 /** Takes a service or a booking. */
-export function getServiceIcon({ maintenanceTypes: [type] }) {
+export function getServiceIcon({ maintenanceTypes }) {
+  const type = maintenanceTypes.includes('revision') ? 'revision' : maintenanceTypes[0];
   return type && type !== 'other' ? MAINTENANCE_ICONS[type] : 'wrench-outline';
 }
 

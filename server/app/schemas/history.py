@@ -2,6 +2,8 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
+from pydantic import Field
+
 from app.models.maintenance import MaintenanceType
 from app.schemas.booking import BookingPublic
 from app.schemas.common import Schema
@@ -30,4 +32,4 @@ class HistoryItem(Schema):
 class HistoryTotals(Schema):
     service_count: int
     cost_brl: Decimal
-    year_cost_brl: Decimal
+    year_cost_brl: Decimal = Field(description="The cost over the last 365 days.")

@@ -1,5 +1,6 @@
 """A rider's maintenance entries and bookings as one list."""
 
+from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -65,8 +66,8 @@ async def compute_totals(
         ),
     ).subquery()
     total_cost = func.sum(services.c.cost_brl)
-    is_this_year = services.c.date >= get_today().replace(month=1, day=1)
-    statement = select(func.count(), total_cost, total_cost.filter(is_this_year))
+    is_within_a_year = services.c.date > get_today() - timedelta(days=365)
+    statement = select(func.count(), total_cost, total_cost.filter(is_within_a_year))
     service_count, cost_brl, year_cost_brl = (await session.exec(statement)).one()
     return HistoryTotals(
         service_count=service_count,

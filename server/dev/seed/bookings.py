@@ -115,12 +115,12 @@ async def _create_working_day(session: AsyncSession, partner: Partner, bikes: li
         (current_slot - 6 * SLOT_STEP, BookingStatus.NO_SHOW),
         (current_slot - 4 * SLOT_STEP, BookingStatus.READY),
         (future_slots[4], BookingStatus.REQUESTED),
-        (future_slots[8], BookingStatus.CONFIRMED),
-        (future_slots[20], BookingStatus.REQUESTED),
+        (future_slots[26], BookingStatus.CONFIRMED),
+        (future_slots[50], BookingStatus.REQUESTED),
     ]
     for (start, status), bike, service in zip(schedule, bikes, cycle(services), strict=False):
         await _add_booking(session, partner, service, bike, start, status)
-    block_start = future_slots[12]
+    block_start = future_slots[32]
     session.add(
         TimeBlock(
             partner_id=partner.id,

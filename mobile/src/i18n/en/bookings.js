@@ -88,7 +88,7 @@ export default {
     title: 'History',
     filter: 'Filter by motorcycle',
     allBikes: 'All',
-    thisYear: 'This year',
+    lastTwelveMonths: 'Last 12 months',
     serviceCount: 'Services done',
     emptyTitle: 'No services yet',
     emptyMessage: 'Your bookings and the maintenance that you log appear here.',

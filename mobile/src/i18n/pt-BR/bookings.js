@@ -88,7 +88,7 @@ export default {
     title: 'Histórico',
     filter: 'Filtrar por moto',
     allBikes: 'Todas',
-    thisYear: 'Neste ano',
+    lastTwelveMonths: 'Últimos 12 meses',
     serviceCount: 'Serviços feitos',
     emptyTitle: 'Nenhum serviço ainda',
     emptyMessage: 'Seus agendamentos e as manutenções que você registrar aparecem aqui.',

@@ -87,8 +87,11 @@ function BookingForm({ partner, bikes, preselection }) {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const isOnline = useIsOnline();
+  // The preselected bike comes first, where its chip is visible without scrolling.
+  const initialBike = bikes.find((bike) => bike.id === preselection.bikeId) ?? bikes[0];
+  const orderedBikes = [initialBike, ...bikes.filter((bike) => bike !== initialBike)];
   const form = useZodForm(schema, {
-    bikeId: (bikes.find((bike) => bike.id === preselection.bikeId) ?? bikes[0]).id,
+    bikeId: initialBike.id,
     serviceId: findInitialService(partner.services, preselection)?.id ?? null,
     slotStart: null,
   });
@@ -123,7 +126,11 @@ function BookingForm({ partner, bikes, preselection }) {
       <Field label={t('bookings.bike')}>
         <ChipBar
           label={t('bookings.bike')}
-          options={bikes.map((bike) => ({ value: bike.id, label: bike.model, icon: 'motorbike' }))}
+          options={orderedBikes.map((bike) => ({
+            value: bike.id,
+            label: bike.model,
+            icon: 'motorbike',
+          }))}
           value={bikeId}
           onChange={(value) => form.setValue('bikeId', value)}
         />

@@ -34,7 +34,7 @@ export default function StatusCard({ booking }) {
         <Stack grows gap="xs" aria-live="polite" style={styles.text}>
           {isBookingOpen(booking) && (
             <Badge
-              icon={isLive ? 'circle-medium' : 'sync'}
+              icon={isLive ? 'record' : 'sync'}
               tone={isLive ? 'warning' : 'neutral'}
               label={t(isLive ? 'bookings.live' : 'bookings.reconnecting')}
             />

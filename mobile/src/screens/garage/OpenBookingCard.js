@@ -6,8 +6,12 @@ import ListRow from '../../components/ListRow';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { joinDetails } from '../../utils/bikes';
-import { formatBookingSlot, getServiceIcon, PROGRESS_STATUSES } from '../../utils/bookings';
+import {
+  formatBookingBike,
+  formatBookingSlot,
+  getServiceIcon,
+  PROGRESS_STATUSES,
+} from '../../utils/bookings';
 import StatusBadge from '../bookings/StatusBadge';
 
 export default function OpenBookingCard({ booking }) {
@@ -18,7 +22,7 @@ export default function OpenBookingCard({ booking }) {
       <ListRow
         icon={getServiceIcon(booking)}
         title={booking.serviceName}
-        subtitle={joinDetails(booking.partner.name, booking.bike?.model)}
+        subtitle={`${booking.partner.name}\n${formatBookingBike(booking)}`}
         trailing={<Icon name="chevron-right" tone="neutral" />}
       />
       <ProgressBar fraction={stepNumber / PROGRESS_STATUSES.length} />

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import Divider from '../../components/Divider';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -32,24 +34,29 @@ export default function HistoryRow({ item, bikeName }) {
       <ListRow
         icon={booking ? getServiceIcon(booking) : MAINTENANCE_ICONS[entry.type]}
         title={booking ? booking.serviceName : formatEntryTypes(entry)}
-        subtitle={[
-          joinDetails(formatDate(item.date), km !== null && formatKm(km)),
-          joinDetails(doneBy, bikeName),
-        ].join('\n')}
+        subtitle={joinDetails(formatDate(item.date), km !== null && formatKm(km))}
         trailing={cost && <Text variant="bodyStrong">{formatMoney(cost)}</Text>}
       />
-      {booking && (
-        <Row wraps gap="sm">
-          {entry?.isVerified ? (
-            <Badge icon="check-decagram" tone="success" label={t('bookings.verified')} />
-          ) : (
-            <StatusBadge status={booking.status} />
-          )}
-          {canReviewBooking(booking) && (
-            <Badge icon="star-outline" tone="accent" label={t('bookings.rate')} />
-          )}
-        </Row>
-      )}
+      <Divider />
+      <Row wraps gap="sm" justify="space-between">
+        <Text variant="caption" tone="neutral" style={styles.details}>
+          {joinDetails(doneBy, bikeName)}
+        </Text>
+        {booking && (
+          <Row wraps gap="xs" style={styles.details}>
+            {entry?.isVerified ? (
+              <Badge icon="check-decagram" tone="success" label={t('bookings.verified')} />
+            ) : (
+              <StatusBadge status={booking.status} />
+            )}
+            {canReviewBooking(booking) && (
+              <Badge icon="star-outline" tone="accent" label={t('bookings.rate')} />
+            )}
+          </Row>
+        )}
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ details: { flexShrink: 1 } });

@@ -51,7 +51,7 @@ export default function HistoryScreen({ route, navigation }) {
         key={bikeId}
         query={{ ...history, refetch: () => Promise.all([history.refetch(), totals.refetch()]) }}
         header={totals.data?.serviceCount > 0 ? <TotalsCard totals={totals.data} /> : null}
-        skeletonHeights={[90, 90, 90, 90]}
+        skeletonHeights={[120, 120, 120]}
         empty={
           <EmptyState
             icon="history"
@@ -80,7 +80,10 @@ function TotalsCard({ totals }) {
         <Text variant="figure">{formatMoney(totals.costBRL)}</Text>
       </Stack>
       <Row>
-        <Stat label={t('bookings.history.thisYear')} value={formatMoney(totals.yearCostBRL)} />
+        <Stat
+          label={t('bookings.history.lastTwelveMonths')}
+          value={formatMoney(totals.yearCostBRL)}
+        />
         <Stat
           label={t('bookings.history.serviceCount')}
           value={formatNumber(totals.serviceCount)}

@@ -51,7 +51,7 @@ export default function StatusButtons({ booking, isCompact }) {
 
   const secondaryProps = { grows: true, isCompact, variant: 'outline', isDisabled: move.isRunning };
   return (
-    <Row gap="sm" align="stretch">
+    <Row wraps gap="sm" align="stretch">
       {isRequest && (
         <Button
           {...secondaryProps}
