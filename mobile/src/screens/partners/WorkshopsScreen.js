@@ -15,8 +15,6 @@ import SearchInput from '../../components/SearchInput';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import { CATEGORY_ICONS, PARTNER_CATEGORIES } from '../../utils/partners';
 
-const SUMMARY_TYPE_COUNT = 2;
-
 export default function WorkshopsScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
@@ -38,10 +36,11 @@ export default function WorkshopsScreen({ navigation }) {
 
   function summarizeServices(partner) {
     const types = [...new Set(partner.services.flatMap((service) => service.maintenanceTypes))];
-    const names = types.slice(0, SUMMARY_TYPE_COUNT).map((type) => t(`maintenance.types.${type}`));
-    return (
-      names.join(', ') || partner.services[0]?.name || t(`partners.categories.${partner.category}`)
-    );
+    if (types.length === 0) {
+      return partner.services[0]?.name ?? t(`partners.categories.${partner.category}`);
+    }
+    const [first, second] = types.map((type) => t(`maintenance.types.${type}`));
+    return second ? `${first}, ${second.toLowerCase()}` : first;
   }
 
   const header = (
