@@ -59,9 +59,9 @@ defineTour('first club', async ({ page, capture }) => {
 });
 
 defineTour('moderation', async ({ page, capture }) => {
-  await openOperatorQueue(page, /Pedidos de clube/);
+  await openOperatorQueue(page, /^Clubes/);
   await capture('club-request-queue');
   await tap(page, 'Voltar');
-  await tap(page, /Denúncias/);
+  await tap(page, /^Denúncias/);
   await capture('report-queue');
 });

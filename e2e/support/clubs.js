@@ -45,7 +45,7 @@ async function openCommunity(page, account) {
 /** `queueName` matches a tile of the operator console. */
 async function openOperatorQueue(page, queueName) {
   await openApp(page, await createOperator());
-  await tap(page, /operador/i);
+  await tap(page, /^Painel de operação/);
   await tap(page, queueName);
 }
 

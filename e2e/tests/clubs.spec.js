@@ -87,7 +87,7 @@ test('a block removes the posts of the author from the feed', async ({ page, rid
 
 test("the operator's reason for a rejection reaches the requester", async ({ page, rider }) => {
   const club = await requestClub(rider);
-  await openOperatorQueue(page, /Pedidos de clube/);
+  await openOperatorQueue(page, /^Clubes/);
   await tap(page, `Recusar ${club.name}`);
   await fillField(page, 'Motivo', 'Descreva o clube.');
   await tap(page, 'Recusar pedido');
