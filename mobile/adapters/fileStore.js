@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 const EXTENSIONS = { image: 'jpg', pdf: 'pdf' };
 /** Downloads, exports, and the copies that the pickers and the image manipulator make. */
 const PERSONAL_CACHE_ENTRY =
-  /\.(jpg|partial|pdf|zip)$|^(DocumentPicker|ImageManipulator|ImagePicker)$/;
+  /\.(csv|gpx|jpg|partial|pdf|zip)$|^(DocumentPicker|ImageManipulator|ImagePicker)$/;
 
 const buildDirectory = (userId) => new Directory(Paths.document, 'uploads', userId);
 const buildName = ({ id, kind }) => `${id}.${EXTENSIONS[kind]}`;
@@ -41,7 +41,7 @@ export default {
     }
   },
 
-  /** Deletes the cached images and documents of the user who is signing out. */
+  /** Deletes the cached images and documents of the user whose session has ended. */
   async deleteCachedFiles() {
     for (const entry of Paths.cache.list()) {
       if (PERSONAL_CACHE_ENTRY.test(entry.name)) entry.delete();

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildGarageApi, PDF_FILE } from './garageFixtures';
@@ -54,6 +55,10 @@ export function dropResponse(callNumber, response) {
 }
 
 export const listQueuedItems = () => useQueueStore.getState().items;
+
+export async function listStoredQueueKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('queue:'));
+}
 
 export function enqueueEntry(fields) {
   return act(() => useQueueStore.getState().queue.enqueue(buildEntryRequest(fields)));

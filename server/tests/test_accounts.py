@@ -1,6 +1,8 @@
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import UUID
 
+import jwt
 import pytest
 
 from app.jobs import clean_credentials
@@ -62,6 +64,20 @@ async def test_request_without_a_valid_token_is_unauthenticated(client, headers)
 async def test_token_expires_after_60_days(rider, clock):
     clock.shift(timedelta(days=60, seconds=5))
     assert (await rider.get("/me")).status_code == 401
+
+
+async def test_cached_token_still_expires(rider, clock):
+    get_json(await rider.get("/me"))
+    clock.shift(timedelta(days=60))
+    assert get_error(await rider.get("/me")) == (401, "unauthenticated")
+
+
+async def test_token_is_decoded_once(rider, monkeypatch):
+    decode = Mock(wraps=jwt.decode)
+    monkeypatch.setattr(jwt, "decode", decode)
+    for _ in range(3):
+        get_json(await rider.get("/me"))
+    assert decode.call_count == 1
 
 
 async def test_sign_out_revokes_the_token(rider):

@@ -4,14 +4,22 @@ from uuid import UUID
 import pytest
 
 from app.gateways.mail import MailUnavailableError
+from app.services import password_changes
+from app.services.passwords import hash_password
 from app.services.qr_seeds import renew_qr_seed
 from dev.fakes.outbox import get_latest_message
 from tests.account_support import (
     NEW_PASSWORD,
+    PHONE,
+    RESEND_INTERVAL,
     build_wrong_code,
+    confirm_identity,
     count_rows,
     post_login,
+    post_verification,
+    put_phone,
     read_code,
+    request_phone_code,
 )
 from tests.support import PASSWORD, get_error, get_json
 
@@ -77,6 +85,49 @@ async def test_reset_signs_in(client, rider, email):
 async def test_reset_revokes_earlier_sessions(client, rider, email):
     await reset_password(client, email)
     assert (await rider.get("/me")).status_code == 401
+
+
+async def test_reset_of_an_unverified_email_removes_the_phone(client, rider, email, clock):
+    get_json(await put_phone(rider))
+    await reset_password(client, email)
+    clock.shift(RESEND_INTERVAL)
+    response = await post_verification(client, await request_phone_code(client), profile=None)
+    assert get_error(response) == (422, "profile_required")
+
+
+async def test_reset_mail_announces_the_removal_of_the_phone(client, rider, email):
+    get_json(await put_phone(rider))
+    await post_reset_code(client, email, language="en")
+    assert "removes the mobile number" in get_latest_message(email)
+
+
+async def test_reset_of_a_verified_email_keeps_the_phone(client, rider, email, clock):
+    await confirm_identity(rider)
+    await rider.post("/me/email-code", json={"email": email})
+    get_json(await rider.put("/me/email", json={"email": email, "code": read_code(email)}))
+    get_json(await put_phone(rider))
+    clock.shift(RESEND_INTERVAL)
+    assert (await reset_password(client, email))["user"]["phone"] == PHONE
+
+
+async def test_reset_verifies_the_email(client, rider, email, clock):
+    token = (await reset_password(client, email))["token"]
+    rider.headers["Authorization"] = f"Bearer {token}"
+    await rider.post("/me/identity-check", json={"password": NEW_PASSWORD})
+    await rider.post("/me/phone-code", json={"phone": PHONE})
+    get_json(await rider.put("/me/phone", json={"phone": PHONE, "code": read_code(PHONE)}))
+    clock.shift(RESEND_INTERVAL)
+    assert (await reset_password(client, email))["user"]["phone"] == PHONE
+
+
+async def test_change_in_flight_does_not_undo_a_reset(client, rider, email, monkeypatch):
+    async def hash_after_reset(password):
+        monkeypatch.setattr(password_changes, "hash_password", hash_password)
+        await reset_password(client, email)
+        return await hash_password(password)
+
+    monkeypatch.setattr(password_changes, "hash_password", hash_after_reset)
+    assert get_error(await put_password(rider)) == (401, "unauthenticated")
 
 
 async def test_reset_unlocks_a_throttled_account(client, email):

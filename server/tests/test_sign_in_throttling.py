@@ -1,11 +1,12 @@
 import asyncio
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 
-from app.services.throttling import PASSWORD_FAILURES_PER_IP, count_uses
+from app.services.throttling import PASSWORD_FAILURES_PER_IP, REGISTRATIONS_PER_IP, count_uses
 from tests.account_support import create_client, post_login
-from tests.support import get_error, get_json
+from tests.support import build_registration, get_error, get_json
 
 
 async def fail_sign_ins(client, email, attempt_count):
@@ -50,3 +51,13 @@ async def test_ip_throttle_affects_only_its_address(app, resources, rider):
         for ip_address in ("192.0.2.1", "192.0.2.2")
     ]
     assert (get_error(throttled), other.status_code) == ((429, "too_many_attempts"), 200)
+
+
+async def test_registration_is_throttled_per_ip_address(app, monkeypatch):
+    throttle = replace(REGISTRATIONS_PER_IP, limit=1)
+    monkeypatch.setattr("app.services.sign_in.REGISTRATIONS_PER_IP", throttle)
+    responses = [
+        await create_client(app, ip_address).post("/auth/register", json=build_registration())
+        for ip_address in ("192.0.2.1", "192.0.2.1", "192.0.2.2")
+    ]
+    assert [response.status_code for response in responses] == [201, 429, 201]

@@ -14,7 +14,10 @@ function createCachedFile(id) {
   return { id, kind: 'pdf', uri: file.uri };
 }
 
-afterEach(() => new Directory(Paths.document, 'uploads').delete());
+afterEach(() => {
+  const directory = new Directory(Paths.document, 'uploads');
+  if (directory.exists) directory.delete();
+});
 
 test('a saved file outlives the cache directory', async () => {
   const file = createCachedFile('a');
@@ -38,3 +41,13 @@ test('only the listed files are kept', async () => {
   expect(await fileStore.findFile('user-1', kept)).toBe(keptUri);
   expect(await fileStore.findFile('user-1', deleted)).toBeNull();
 });
+
+test.each(['fills.csv', 'trip.gpx', 'guidao.zip'])(
+  'the cached export %s is deleted',
+  async (name) => {
+    const file = new File(Paths.cache, name);
+    file.create({ intermediates: true, overwrite: true });
+    await fileStore.deleteCachedFiles();
+    expect(file.exists).toBe(false);
+  },
+);

@@ -1,3 +1,6 @@
+/** A proxy returns 408 when an upload stalls. */
+const TRANSIENT_STATUSES = [408, 429];
+
 /** A failed request. `code` is the server's error code, or "network" when no response arrived. */
 export default class ApiError extends Error {
   constructor({ code, message, params = {}, status = null }) {
@@ -10,6 +13,6 @@ export default class ApiError extends Error {
 
   /** True when the same request may succeed later. */
   get isTransient() {
-    return this.status === null || this.status === 429 || this.status >= 500;
+    return this.status === null || TRANSIENT_STATUSES.includes(this.status) || this.status >= 500;
   }
 }

@@ -9,5 +9,6 @@ export function useCitySearch(query) {
     queryFn: async () => (await sendRequest('GET /cities', { query: { query } })).items,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
+    meta: { isPersisted: query === '' },
   });
 }

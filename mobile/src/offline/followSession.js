@@ -15,6 +15,7 @@ function openUserData(userId, adapters, queryClient) {
     eraseCache() {
       queryClient.clear();
       cache.erase().catch(reportError);
+      adapters.fileStore.deleteCachedFiles().catch(reportError);
     },
   };
 }

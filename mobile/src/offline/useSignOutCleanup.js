@@ -6,11 +6,11 @@ import { confirmAction } from '../stores/overlays';
 
 /**
  * confirmSignOut() asks only when unsent items would be lost. clearUserData() deletes those items
- * and the user's files. The query cache is deleted whenever a session ends.
+ * and their files. followSession deletes the caches whenever a session ends.
  */
 export default function useSignOutCleanup() {
   const { t } = useTranslation();
-  const { crashReports, fileStore } = useAdapters();
+  const { crashReports } = useAdapters();
   const queue = useQueueStore((state) => state.queue);
 
   async function confirmSignOut() {
@@ -26,9 +26,7 @@ export default function useSignOutCleanup() {
 
   /** A storage failure must not keep the user signed in. */
   async function clearUserData() {
-    await Promise.all([queue.clear(), fileStore.deleteCachedFiles()]).catch(
-      crashReports.reportError,
-    );
+    await queue.clear().catch(crashReports.reportError);
   }
 
   return { confirmSignOut, clearUserData };

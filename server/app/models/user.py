@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, text, true
+from sqlalchemy import Index, false, text, true
 from sqlmodel import Field, col
 
 from app.models.base import INSTANT, Record, build_enum_type
@@ -25,6 +25,8 @@ class User(Record, table=True):
     )
 
     email: str | None = Field(default=None, unique=True)
+    # False until a code mailed to the address is used. Registration sends none.
+    is_email_verified: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     # A verified mobile number in E.164 format.
     phone: str | None = Field(default=None, unique=True)
     password_hash: str | None = None

@@ -48,7 +48,7 @@ async def update_profile(
 
 @router.delete("/me", status_code=204)
 async def delete_account(body: IdentityProof, user: DetachedUser, resources: AppResources) -> None:
-    await account_deletion.delete_own_account(resources, user.id, body)
+    await account_deletion.delete_own_account(resources, user, body)
 
 
 @router.get(
@@ -96,7 +96,7 @@ async def send_phone_change_code(
 async def set_phone(
     body: VerifiedPhone, user: ConfirmedUser, resources: AppResources
 ) -> UserPublic:
-    return await contact_changes.set_phone(resources, user.id, body)
+    return await contact_changes.set_phone(resources, user, body)
 
 
 @router.post("/me/email-code", status_code=202)
@@ -110,4 +110,4 @@ async def send_email_change_code(
 async def set_email(
     body: VerifiedEmail, user: ConfirmedUser, resources: AppResources
 ) -> UserPublic:
-    return await contact_changes.set_email(resources, user.id, body)
+    return await contact_changes.set_email(resources, user, body)

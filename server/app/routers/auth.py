@@ -20,8 +20,10 @@ router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/register", status_code=201)
-async def register_user(body: Registration, resources: AppResources) -> SignInResult:
-    return await sign_in.register_user(resources, body)
+async def register_user(
+    body: Registration, resources: AppResources, ip_address: ClientIpAddress
+) -> SignInResult:
+    return await sign_in.register_user(resources, body, ip_address)
 
 
 @router.post("/auth/login")

@@ -1,8 +1,6 @@
 """A deletion request, which closes the account at once. services.erasure removes its data."""
 
-from uuid import UUID
-
-from sqlmodel import select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import get_now
@@ -11,9 +9,10 @@ from app.models.user import User
 from app.privacy import list_deletion_hooks
 from app.resources import Resources
 from app.schemas.account import Credentials, IdentityProof, VerifiedPhone
-from app.services.accounts import lock_user, revoke_credentials
+from app.services.accounts import lock_matching_user, lock_signed_in_user, revoke_credentials
+from app.services.auth_sessions import Principal
 from app.services.identity_checks import verify_identity
-from app.services.sign_in import verify_credentials
+from app.services.sign_in import lock_verified_user, verify_credentials
 from app.services.verification_codes import CodePurpose, open_verified_transaction
 
 
@@ -22,39 +21,37 @@ class PasswordRequiredError(DomainError):
     status_code = 403
 
 
-async def delete_own_account(resources: Resources, user_id: UUID, proof: IdentityProof) -> None:
-    await verify_identity(resources, user_id, proof)
+async def delete_own_account(resources: Resources, user: Principal, proof: IdentityProof) -> None:
+    await verify_identity(resources, user.id, proof)
     async with resources.database.open_transaction() as session:
-        await _close_account(session, resources, user_id)
+        await _close_account(session, resources, await lock_signed_in_user(session, user))
 
 
 async def delete_account_by_password(
     resources: Resources, credentials: Credentials, ip_address: str
 ) -> None:
-    user = await verify_credentials(resources, credentials, ip_address)
+    verified_user = await verify_credentials(resources, credentials, ip_address)
     async with resources.database.open_transaction() as session:
-        await _close_account(session, resources, user.id)
+        await _close_account(session, resources, await lock_verified_user(session, verified_user))
 
 
 async def delete_account_by_phone(resources: Resources, proof: VerifiedPhone) -> None:
     async with open_verified_transaction(
         resources, CodePurpose.IDENTITY_CHECK, proof.phone, proof.code
     ) as session:
-        user = (await session.exec(select(User).where(User.phone == proof.phone))).first()
+        user = await lock_matching_user(session, col(User.phone) == proof.phone)
         if user is None:
             raise NotFoundError("phone has no account.")
         if user.password_hash:
             raise PasswordRequiredError("An account with a password is deleted with it.")
-        await _close_account(session, resources, user.id)
+        await _close_account(session, resources, user)
 
 
-async def _close_account(session: AsyncSession, resources: Resources, user_id: UUID) -> None:
-    user = await lock_user(session, user_id)
-    if user.delete_requested_at:
-        return
+async def _close_account(session: AsyncSession, resources: Resources, user: User) -> None:
+    """The caller holds the lock on user."""
     user.delete_requested_at = get_now()
     # Nothing can sign in to the account now, and a new one may take the e-mail or the phone.
     user.email = user.phone = user.password_hash = None
-    await revoke_credentials(session, user_id)
+    await revoke_credentials(session, user.id)
     for handle_deletion_request in list_deletion_hooks():
-        await handle_deletion_request(session, resources, user_id)
+        await handle_deletion_request(session, resources, user.id)

@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import get_now
-from app.errors import NotFoundError
+from app.errors import NotFoundError, UnauthenticatedError
 from app.models.city import City
-from app.models.user import User
+from app.models.user import AuthSession, User
 from app.schemas.account import ProfileUpdate, UserPublic
-from app.services.auth_sessions import revoke_user_sessions
+from app.services.auth_sessions import Principal, revoke_user_sessions
 from app.services.cities import get_city
 from app.services.qr_seeds import rotate_qr_seed
 
@@ -31,6 +32,23 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     user = await session.get(User, user_id, with_for_update={"key_share": True})
     if user is None:
         raise NotFoundError(f"user id={user_id} does not exist.")
+    return user
+
+
+async def lock_matching_user(session: AsyncSession, condition: ColumnElement[bool]) -> User | None:
+    """Lock as lock_user does. condition is evaluated again after a concurrent update."""
+    statement = select(User).where(condition).with_for_update(key_share=True)
+    return (await session.exec(statement)).first()
+
+
+async def lock_signed_in_user(session: AsyncSession, principal: Principal) -> User:
+    """Lock as lock_user does, unless the session was revoked since the request began.
+
+    A request in flight during a password reset must not change the credentials after it.
+    """
+    user = await lock_user(session, principal.id)
+    if await session.get(AuthSession, principal.auth_session_id) is None:
+        raise UnauthenticatedError("The session was revoked during the request.")
     return user
 
 

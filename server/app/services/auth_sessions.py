@@ -1,7 +1,8 @@
 """Bearer tokens and the revocable session rows that they name."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -17,6 +18,7 @@ from app.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=60)
 JWT_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 10_000
 
 _SELECT_SESSION_USER = (
     select(col(User.id), col(User.role))
@@ -49,16 +51,9 @@ async def renew_token(session: AsyncSession, settings: Settings, user: Principal
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
-    try:
-        claims = jwt.decode(
-            token,
-            settings.jwt_secret.get_secret_value(),
-            [JWT_ALGORITHM],
-            options={"require": ["exp", "sid"]},
-        )
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("The bearer token is missing, invalid or expired.") from error
-    auth_session_id = UUID(claims["sid"])
+    auth_session_id, expires_at = _decode_token(token, settings.jwt_secret.get_secret_value())
+    if expires_at <= get_now():
+        raise UnauthenticatedError("The bearer token has expired.")
     result = await session.exec(_SELECT_SESSION_USER, params={"auth_session_id": auth_session_id})
     row = result.first()
     if row is None:
@@ -92,3 +87,13 @@ def _encode_token(
 ) -> str:
     claims = {"sub": str(user_id), "sid": str(auth_session_id), "exp": expires_at}
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def _decode_token(token: str, secret: str) -> tuple[UUID, datetime]:
+    """Return (auth_session_id, expires_at). A cached token may have expired since its decoding."""
+    try:
+        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["exp", "sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("The bearer token is missing, invalid or expired.") from error
+    return UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC)

@@ -37,6 +37,16 @@ MAIL_BODIES: dict[Language, str] = {
         "If you did not ask for it, you can ignore this e-mail.\n"
     ),
 }
+PHONE_REMOVAL_NOTICES: dict[Language, str] = {
+    "pt-BR": (
+        "\nPor segurança, ao criar a nova senha, o celular será removido da conta. "
+        "Você pode adicioná-lo de novo em Ajustes.\n"
+    ),
+    "en": (
+        "\nFor your security, setting the new password removes the mobile number from the account. "
+        "You can add it again in Settings.\n"
+    ),
+}
 
 
 def build_sms_text(purpose: CodePurpose, code: str, language: Language) -> str:

@@ -3,7 +3,10 @@
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 
+from sqlmodel import col
+
 from app.gateways.mail import MailUnavailableError
+from app.models.user import User
 from app.resources import Resources
 from app.schemas.account import (
     EmailCodeRequest,
@@ -12,10 +15,10 @@ from app.schemas.account import (
     PasswordReset,
     SignInResult,
 )
-from app.services.accounts import lock_user, revoke_credentials
+from app.services.accounts import lock_matching_user, lock_signed_in_user, revoke_credentials
 from app.services.auth_sessions import Principal
 from app.services.code_delivery import get_mailer, issue_code
-from app.services.code_messages import build_mail
+from app.services.code_messages import PHONE_REMOVAL_NOTICES, build_mail
 from app.services.identity_checks import verify_identity
 from app.services.passwords import hash_password
 from app.services.sign_in import find_user_by_email, start_session
@@ -31,7 +34,7 @@ async def change_password(resources: Resources, user: Principal, change: Passwor
     await verify_identity(resources, user.id, IdentityProof(password=change.current_password))
     password_hash = await hash_password(change.new_password)
     async with resources.database.open_transaction() as session:
-        (await lock_user(session, user.id)).password_hash = password_hash
+        (await lock_signed_in_user(session, user)).password_hash = password_hash
         await revoke_credentials(session, user.id, kept_session_id=user.auth_session_id)
 
 
@@ -49,10 +52,12 @@ async def prepare_reset_mail(
     async def send_reset_mail() -> None:
         async with resources.database.open_reader() as session:
             user = await find_user_by_email(session, request.email)
-        if user is not None:
-            # The mailer logs its failure, and the user can ask for another code.
-            with suppress(MailUnavailableError):
-                await mailer.send_mail(request.email, subject, body)
+        if user is None:
+            return
+        notice = PHONE_REMOVAL_NOTICES[request.language] if _has_untrusted_phone(user) else ""
+        # The mailer logs its failure, and the user can ask for another code.
+        with suppress(MailUnavailableError):
+            await mailer.send_mail(request.email, subject, body + notice)
 
     return send_reset_mail
 
@@ -63,11 +68,22 @@ async def reset_password(resources: Resources, reset: PasswordReset) -> SignInRe
     async with open_verified_transaction(
         resources, CodePurpose.PASSWORD_RESET, reset.email, reset.code
     ) as session:
-        user = await find_user_by_email(session, reset.email)
+        user = await lock_matching_user(session, col(User.email) == reset.email)
         if user is None:
             raise ExpiredCodeError("email no longer belongs to an account.")
+        if _has_untrusted_phone(user):
+            user.phone = None
+        user.is_email_verified = True
         user.password_hash = password_hash
         await revoke_credentials(session, user.id)
         for subject in (reset.email, str(user.id)):
             await reset_throttle(session, settings, PASSWORD_FAILURES_PER_ACCOUNT, subject)
         return await start_session(session, settings, user)
+
+
+def _has_untrusted_phone(user: User) -> bool:
+    """Return whether the phone may belong to somebody other than the owner of the e-mail.
+
+    Anybody can register an address and add a phone, which would still sign in after a reset.
+    """
+    return user.phone is not None and not user.is_email_verified

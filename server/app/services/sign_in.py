@@ -3,20 +3,22 @@
 from typing import Any
 
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import DomainError
 from app.models.user import User
 from app.resources import Resources
 from app.schemas.account import Credentials, NewProfile, PhoneSignIn, Registration, SignInResult
-from app.services.accounts import get_user_public, lock_user
+from app.services.accounts import get_user_public, lock_matching_user, lock_user
 from app.services.auth_sessions import create_token
 from app.services.cities import get_city
 from app.services.passwords import hash_password, verify_password
 from app.services.throttling import (
     PASSWORD_FAILURES_PER_ACCOUNT,
     PASSWORD_FAILURES_PER_IP,
+    REGISTRATIONS_PER_IP,
+    count_uses,
     throttle_failures,
 )
 from app.services.verification_codes import CodePurpose, open_verified_transaction
@@ -43,7 +45,10 @@ class AccountSuspendedError(DomainError):
     status_code = 403
 
 
-async def register_user(resources: Resources, registration: Registration) -> SignInResult:
+async def register_user(
+    resources: Resources, registration: Registration, ip_address: str
+) -> SignInResult:
+    await count_uses(resources, {REGISTRATIONS_PER_IP: ip_address})
     password_hash = await hash_password(registration.password)
     async with resources.database.open_transaction() as session:
         try:
@@ -60,9 +65,7 @@ async def sign_in_by_password(
 ) -> SignInResult:
     verified_user = await verify_credentials(resources, credentials, ip_address)
     async with resources.database.open_transaction() as session:
-        user = await lock_user(session, verified_user.id)
-        if user.password_hash != verified_user.password_hash:
-            raise InvalidCredentialsError("The password changed during sign-in.")
+        user = await lock_verified_user(session, verified_user)
         return await start_session(session, resources.settings, user)
 
 
@@ -70,7 +73,7 @@ async def sign_in_by_phone(resources: Resources, request: PhoneSignIn) -> SignIn
     async with open_verified_transaction(
         resources, CodePurpose.SIGN_IN, request.phone, request.code
     ) as session:
-        user = (await session.exec(select(User).where(User.phone == request.phone))).first()
+        user = await lock_matching_user(session, col(User.phone) == request.phone)
         if user is None:
             if request.profile is None:
                 raise ProfileRequiredError("phone has no account; repeat with profile.")
@@ -91,6 +94,14 @@ async def verify_credentials(
         is_valid = await verify_password(credentials.password, user.password_hash if user else None)
         if user is None or not is_valid:
             raise InvalidCredentialsError("email and password do not match an account.")
+    return user
+
+
+async def lock_verified_user(session: AsyncSession, verified_user: User) -> User:
+    """Lock the user that verify_credentials returned, unless the password has changed since."""
+    user = await lock_user(session, verified_user.id)
+    if user.password_hash != verified_user.password_hash:
+        raise InvalidCredentialsError("The password changed during the request.")
     return user
 
 

@@ -1,4 +1,4 @@
-"""Limits on password attempts and code deliveries."""
+"""Limits on registrations, password attempts and code deliveries."""
 
 import math
 from collections.abc import AsyncIterator
@@ -40,6 +40,7 @@ Subjects = dict[Throttle, str]
 PASSWORD_FAILURES_PER_ACCOUNT = Throttle("password_account", 10, timedelta(minutes=15))
 # Looser, because a carrier puts many phones behind one address.
 PASSWORD_FAILURES_PER_IP = Throttle("password_ip", 100, timedelta(minutes=15))
+REGISTRATIONS_PER_IP = Throttle("registration_ip", 1000, timedelta(hours=1))
 
 
 async def count_uses(resources: Resources, subjects: Subjects) -> None:

@@ -18,6 +18,7 @@ export default {
     rejected: 'Fix or discard what was not accepted.',
   },
   checkin: 'Check-in',
+  fill: 'Fill-up',
   fileSent: 'Sent',
   fileWaiting: 'Queued',
   filePercent: '{{percent}}%',
@@ -30,7 +31,7 @@ export default {
   alreadySent: 'This record has just been sent. You can delete it from its list.',
   emptyTitle: 'Everything is sent',
   emptyMessage:
-    'With no signal you can still log maintenance, km and check-ins. They wait here until the connection returns.',
+    'With no signal you can still log maintenance, km, fill-ups and check-ins. They wait here until the connection returns.',
   signOutTitle_one: 'Sign out with {{count}} unsent record?',
   signOutTitle_other: 'Sign out with {{count}} unsent records?',
   signOutMessage_one: 'It is only on this phone and will be deleted, with its files.',

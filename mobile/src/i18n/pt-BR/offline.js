@@ -18,6 +18,7 @@ export default {
     rejected: 'Corrija ou descarte o que não foi aceito.',
   },
   checkin: 'Check-in',
+  fill: 'Abastecimento',
   fileSent: 'Enviado',
   fileWaiting: 'Na fila',
   filePercent: '{{percent}}%',
@@ -30,7 +31,7 @@ export default {
   alreadySent: 'Este registro acabou de ser enviado. Você pode excluí-lo pela lista.',
   emptyTitle: 'Tudo enviado',
   emptyMessage:
-    'Sem sinal, você ainda registra manutenção, km e check-ins. Eles esperam aqui até a conexão voltar.',
+    'Sem sinal, você ainda registra manutenção, km, abastecimentos e check-ins. Eles esperam aqui até a conexão voltar.',
   signOutTitle_one: 'Sair com {{count}} registro sem enviar?',
   signOutTitle_other: 'Sair com {{count}} registros sem enviar?',
   signOutMessage_one: 'Ele está só neste celular e será apagado, com os anexos.',

@@ -73,6 +73,13 @@ test('a dropped response to the entry repeats the request with the same id', asy
   expect(api.listBodies(CREATE_ENTRY).map(({ id }) => id)).toEqual(['entry-1', 'entry-1']);
 });
 
+test('an upload that times out at a proxy is retried', async () => {
+  const upload = jest.fn(() => PDF_FILE).mockRejectedValueOnce({ response: { status: 408 } });
+  const { api } = await restartWithQueuedEntry({ [UPLOAD]: upload });
+  await advanceTime(2000);
+  expect(api.listRequests(CREATE_ENTRY)).toHaveLength(1);
+});
+
 test('a restart resumes after the last confirmed file', async () => {
   const first = await restartWithQueuedEntry({
     [UPLOAD]: jest.fn(failToConnect).mockResolvedValueOnce(PDF_FILE),

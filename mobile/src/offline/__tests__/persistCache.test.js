@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildQuote } from '../../../test/garageFixtures';
-import { buildPage, failToConnect, respondNever } from '../../../test/mockApi';
+import { buildPage, failToConnect, respondNever, respondWithError } from '../../../test/mockApi';
 import { buildQueueApi, closeApp, switchUser } from '../../../test/offlineFixtures';
 import renderScreen, { advanceTime, renderApp, tap, USER_ID } from '../../../test/renderScreen';
 import createQueryClient from '../../api/createQueryClient';
@@ -63,6 +63,14 @@ test('a second user does not see the cache of the first', async () => {
   await advanceTime(2000);
   expect(screen.queryByText(/CG 160/)).toBeNull();
   expect(await AsyncStorage.getItem(CACHE_KEY)).toBeNull();
+});
+
+test('a 401 deletes the downloaded files', async () => {
+  const { adapters } = await renderApp({
+    api: { 'GET /bikes': respondWithError(401, 'unauthenticated') },
+  });
+  await advanceTime(20);
+  expect(adapters.fileStore.deleteCachedFiles).toHaveBeenCalled();
 });
 
 test.each(['not JSON', '{"buster":"1","timestamp":1,"clientState":{"queries":[7]}}'])(

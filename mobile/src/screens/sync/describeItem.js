@@ -1,3 +1,4 @@
+import { isFill } from '../../api/fuel';
 import i18n from '../../i18n';
 import { joinDetails } from '../../utils/bikes';
 import { convertToCalendarDate, formatDate } from '../../utils/dates';
@@ -11,6 +12,7 @@ export default function describeItem({ kind, body, createdAt }, bike) {
     return { icon: 'map-marker-check-outline', title: i18n.t('offline.checkin'), subtitle };
   }
   const subtitle = joinDetails(bike?.model, formatDate(body.date), formatKm(body.km));
+  if (isFill(body)) return { icon: 'gas-station', title: i18n.t('offline.fill'), subtitle };
   return kind === 'entry'
     ? { icon: MAINTENANCE_ICONS[body.type], title: formatEntryTypes(body), subtitle }
     : { icon: 'speedometer', title: i18n.t('maintenance.reading'), subtitle };

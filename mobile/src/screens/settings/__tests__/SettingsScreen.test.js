@@ -3,11 +3,26 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile, PHONE_ONLY_PROFILE } from '../../../../test/accountFixtures';
 import { failToConnect, respondNever } from '../../../../test/mockApi';
+import {
+  enqueueEntry,
+  listQueuedItems,
+  listStoredQueueKeys,
+  LOCAL_FILES,
+  OFFLINE,
+} from '../../../../test/offlineFixtures';
 import renderScreen, { tap } from '../../../../test/renderScreen';
 import SettingsScreen from '../SettingsScreen';
 
 function renderSettings(handlers) {
   return renderScreen(SettingsScreen, { api: { 'GET /me': buildProfile(), ...handlers } });
+}
+
+async function startSignOutWithQueuedEntry() {
+  const result = await renderScreen(SettingsScreen, { adapters: OFFLINE });
+  await enqueueEntry({ files: LOCAL_FILES });
+  await tap('Sign out');
+  await screen.findByText('Sign out with 1 unsent record?');
+  return result;
 }
 
 test('a phone-only account has no password to change', async () => {
@@ -54,4 +69,17 @@ test('sign-out works without a connection', async () => {
   });
   await tap('Sign out');
   expect(await adapters.secureStore.getItem('session')).toBeNull();
+});
+
+test('a canceled sign-out keeps the unsent item', async () => {
+  await startSignOutWithQueuedEntry();
+  await tap('Cancel');
+  expect(listQueuedItems()).toHaveLength(1);
+});
+
+test('a confirmed sign-out deletes the unsent item and its files', async () => {
+  const { adapters } = await startSignOutWithQueuedEntry();
+  await tap('Sign out and delete');
+  expect(await listStoredQueueKeys()).toEqual([]);
+  expect(adapters.fileStore.countFiles()).toBe(0);
 });

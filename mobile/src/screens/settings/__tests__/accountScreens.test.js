@@ -7,6 +7,12 @@ import {
   PHONE_ONLY_PROFILE,
 } from '../../../../test/accountFixtures';
 import { respondWithError } from '../../../../test/mockApi';
+import {
+  enqueueEntry,
+  listStoredQueueKeys,
+  LOCAL_FILES,
+  setConnected,
+} from '../../../../test/offlineFixtures';
 import renderScreen, { fillField, PREVIOUS_SCREEN, tap } from '../../../../test/renderScreen';
 import { useSession } from '../../../stores/session';
 import DataExportScreen from '../DataExportScreen';
@@ -112,6 +118,16 @@ test('a confirmed deletion ends the session', async () => {
   await startDeletion();
   await tap('Delete forever');
   expect(useSession.getState()).toMatchObject({ token: null, isExpired: false });
+});
+
+test('a confirmed deletion deletes the unsent item and its files', async () => {
+  const { adapters } = await startDeletion();
+  await setConnected(adapters, false);
+  await enqueueEntry({ files: LOCAL_FILES });
+  await setConnected(adapters, true);
+  await tap('Delete forever');
+  expect(await listStoredQueueKeys()).toEqual([]);
+  expect(adapters.fileStore.countFiles()).toBe(0);
 });
 
 test('a canceled deletion sends nothing', async () => {

@@ -35,6 +35,14 @@ test('a waiting item names its bike, date and km', async () => {
   expect(await screen.findByText('CG 160 · 01/03/2026 · 11.000 km')).toBeOnTheScreen();
 });
 
+test('a fuel fill is not titled as an odometer reading', async () => {
+  await renderWithItem(
+    {},
+    { kind: 'reading', body: { date: '2026-03-01', km: 11000, litres: '8.5' } },
+  );
+  expect(await screen.findByText('Fill-up')).toBeOnTheScreen();
+});
+
 test('each file shows its own progress', async () => {
   const upload = jest.fn(respondNever).mockResolvedValueOnce(PDF_FILE);
   const { adapters } = await renderWithItem({ [UPLOAD]: upload }, { files: LOCAL_FILES });
