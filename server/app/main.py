@@ -5,7 +5,7 @@ from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from starlette.types import Lifespan
+from starlette.routing import BaseRoute
 
 from app.error_handlers import register_error_handlers
 from app.events.listener import run_listener
@@ -34,7 +34,9 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
                 await stack.enter_async_context(run_scheduler(resources))
             yield
 
-    app = create_routed_app(lifespan=run_lifespan)
+    # One flat list: include_router rebuilds each route per app and matches several times slower.
+    routes: list[BaseRoute] = [route for router in list_routers() for route in router.routes]
+    app = FastAPI(routes=routes, lifespan=run_lifespan, openapi_url=None)
     app.state.resources = resources
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
@@ -49,14 +51,11 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     return app
 
 
-def create_routed_app(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
-    """Return an app with routes and no resources, which suffices to build the OpenAPI file."""
+def create_routed_app() -> FastAPI:
+    """Return an app with documented routes and no resources, to build the OpenAPI file."""
     app = FastAPI(
         title="Guidão API",
         version="1.0.0",
-        lifespan=lifespan,
-        docs_url=None,
-        redoc_url=None,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
