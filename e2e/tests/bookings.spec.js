@@ -26,11 +26,6 @@ const test = baseTest.extend({
   },
 });
 
-test.use({
-  permissions: ['geolocation', 'notifications'],
-  geolocation: { latitude: -23.5505, longitude: -46.6333 },
-});
-
 test('acceptance 6: a confirmation reaches the timeline within 5 s, with a push', async ({
   page,
   staffPage,
@@ -77,7 +72,12 @@ test('acceptance 7: a 4-star review updates the average and earns 10 points', as
   expect((await callApi(rider, 'GET /passport')).points).toBe(points + 10);
 });
 
-test('a due item becomes a booking in 4 taps', async ({ page, rider, owner }) => {
+test('a due item becomes a booking in 4 taps', async ({ page, context, rider }) => {
+  // Away from the partners of other tests, so that this one is the nearest.
+  const location = { address: 'Rua de Teste, 200', cityCode: 3550308, lat: -23.65, lng: -46.71 };
+  const owner = await createPartner({ location });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: location.lat, longitude: location.lng });
   await createBike(rider, { model: 'Biz 125' });
   const dueBike = await createBike(rider, { model: 'PCX 160', bodyStyle: 'scooter' });
   await createEntry(rider, dueBike, { date: getDateBefore(30), km: 1000 });

@@ -5,6 +5,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { createStyles, radii, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/bikes';
@@ -55,17 +56,12 @@ export default function BookingTimeline({ booking }) {
               </Animated.View>
               {!isLast && <View style={[styles.line, state === 'done' && styles.done]} />}
             </View>
-            <Row
-              grows
-              wraps
-              gap="none"
-              align="baseline"
-              justify="space-between"
-              style={styles.text}
-            >
-              <Text variant={at ? 'bodyStrong' : 'body'} tone={at ? undefined : 'neutral'}>
-                {label}
-              </Text>
+            <Row grows gap="sm" align="baseline" style={[styles.text, !isLast && styles.spaced]}>
+              <Stack grows>
+                <Text variant={at ? 'bodyStrong' : 'body'} tone={at ? undefined : 'neutral'}>
+                  {label}
+                </Text>
+              </Stack>
               <Text variant="caption" tone="neutral">
                 {time}
               </Text>
@@ -89,6 +85,7 @@ const useStyles = createStyles((colors) => ({
   },
   line: { width: 2, flexGrow: 1, minHeight: spacing.lg, backgroundColor: colors.border },
   text: { paddingTop: 2 },
+  spaced: { paddingBottom: spacing.md },
   done: { backgroundColor: colors.success },
   current: { backgroundColor: colors.accent, boxShadow: `0 0 0 4px ${colors.accentSurface}` },
   failed: { backgroundColor: colors.danger },

@@ -25,8 +25,9 @@ function buildCalendar(todaySlots, tomorrowSlots = []) {
   };
 }
 
-function renderForm(handlers) {
+function renderForm(handlers, adapters) {
   return renderScreen(BookingFormScreen, {
+    adapters,
     params: { partnerId: 'partner-1', bikeId: 'bike-2', maintenanceType: 'oil' },
     api: {
       'GET /bikes': buildPage([buildBike(), buildBike({ id: 'bike-2', model: 'PCX' })]),
@@ -100,6 +101,11 @@ test('the first day with an open slot is preselected', async () => {
 test('a full calendar says so', async () => {
   await renderForm({ [SLOTS_ROUTE]: buildCalendar([]) });
   expect(await screen.findByText('No open slot in the next 30 days')).toBeOnTheScreen();
+});
+
+test('offline, the form says that booking needs a connection', async () => {
+  await renderForm({}, { network: { isConnected: false } });
+  expect(await screen.findByText('Booking needs an internet connection.')).toBeOnTheScreen();
 });
 
 test('an empty garage leads to the bike form', async () => {
