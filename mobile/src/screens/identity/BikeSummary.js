@@ -13,7 +13,7 @@ export default function BikeSummary({ bike, trailing }) {
       <BikePicture bike={bike} height={52} style={styles.picture} />
       <Stack grows gap="xs">
         <Text variant="bodyStrong" numberOfLines={2}>
-          {`${bike.brand} ${bike.model}`}
+          {bike.model}
         </Text>
         {Boolean(bike.plate) && <Plate plate={bike.plate} />}
       </Stack>

@@ -14,6 +14,8 @@ export default function PassCard({ children }) {
 
 const useStyles = createStyles((colors) => ({
   card: {
+    minHeight: 420,
+    justifyContent: 'center',
     gap: spacing.md,
     padding: 20,
     borderRadius: radii.darkCard,

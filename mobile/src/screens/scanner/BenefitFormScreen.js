@@ -11,6 +11,7 @@ import ListRow from '../../components/ListRow';
 import Stack from '../../components/Stack';
 import useAdapters from '../../hooks/useAdapters';
 import useZodForm from '../../hooks/useZodForm';
+import { showToast } from '../../stores/overlays';
 import { allowBlank, moneyField } from '../../utils/fieldSchemas';
 
 const schema = z.object({ discountBRL: allowBlank(moneyField) });
@@ -24,6 +25,7 @@ export default function BenefitFormScreen({ scan, bookings, onApplied }) {
   async function submitBenefit({ discountBRL }) {
     onApplied(await applyBenefit({ scanToken: scan.scanToken, discountBRL }));
     haptics.playSuccess();
+    showToast(t('identity.benefit.applied'));
   }
 
   return (

@@ -8,6 +8,9 @@ import Text from '../../components/Text';
 import useAdapters from '../../hooks/useAdapters';
 import { translateError } from '../../i18n/translateError';
 
+// Scanning the same code again cannot change these results, and a new code needs no tap.
+const FINAL_ERROR_CODES = ['qr_expired', 'qr_invalid', 'qr_unrelated'];
+
 export default function CameraPanel({ isTorchOn, onCameraError }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +29,12 @@ export default function CameraPanel({ isTorchOn, onCameraError }) {
         <Banner
           tone="danger"
           title={translateError(error)}
-          action={{ label: t('identity.scanner.scanAgain'), onPress: reset }}
+          action={
+            !FINAL_ERROR_CODES.includes(error.code) && {
+              label: t('identity.scanner.scanAgain'),
+              onPress: reset,
+            }
+          }
         />
       ) : (
         <Text isCentered>{t(`identity.scanner.${isVerifying ? 'verifying' : 'hint'}`)}</Text>
