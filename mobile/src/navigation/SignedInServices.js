@@ -1,6 +1,8 @@
 import BookingReminders from '../screens/bookings/BookingReminders';
 import NotificationListener from '../screens/notifications/NotificationListener';
 import PointsCelebration from '../screens/passport/PointsCelebration';
+import DueReminders from '../screens/reminders/DueReminders';
+import RideReminders from '../screens/rides/RideReminders';
 import SessionRenewal from '../screens/settings/SessionRenewal';
 
 /** What runs beside every screen while a user is signed in. */
@@ -10,6 +12,8 @@ export default function SignedInServices() {
       <SessionRenewal />
       <NotificationListener />
       <BookingReminders />
+      <DueReminders />
+      <RideReminders />
       <PointsCelebration />
     </>
   );

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import ClubHero from './ClubHero';
 import { useClubPosts } from '../../api/posts';
 import EmptyState from '../../components/EmptyState';
+import Stack from '../../components/Stack';
 import CommunityList from '../community/CommunityList';
 import PostCard from '../community/PostCard';
+import RidesEntry from '../rides/RidesEntry';
 
 export default function FeedTab({ club }) {
   const { t } = useTranslation();
@@ -12,7 +14,12 @@ export default function FeedTab({ club }) {
     <CommunityList
       query={useClubPosts(club.id)}
       skeletonHeights={[150, 300]}
-      header={<ClubHero club={club} />}
+      header={
+        <Stack>
+          <ClubHero club={club} />
+          <RidesEntry clubId={club.id} />
+        </Stack>
+      }
       empty={
         <EmptyState
           icon="forum-outline"

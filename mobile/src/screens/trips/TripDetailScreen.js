@@ -19,6 +19,7 @@ import useAdapters from '../../hooks/useAdapters';
 import { confirmAction, showToast } from '../../stores/overlays';
 import { buildGoogleMapsUrl, buildWazeUrl } from '../../utils/directions';
 import { formatPlace } from '../../utils/places';
+import GpxButton from '../rides/GpxButton';
 
 const MAP_HEIGHT = 300;
 
@@ -71,6 +72,7 @@ export default function TripDetailScreen({ navigation, route }) {
     >
       <TripSummary trip={trip} />
       <RouteMap routes={routes} height={MAP_HEIGHT} />
+      <GpxButton path={`/trips/${trip.id}/gpx`} trip={trip} />
       <Stack gap="xs">
         <Text variant="caption" tone="neutral">
           {t('trips.navigationHint')}
