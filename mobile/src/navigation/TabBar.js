@@ -70,6 +70,8 @@ const useStyles = createStyles((colors) => ({
     paddingBottom: 2,
   },
   raised: {
+    position: 'absolute',
+    bottom: 20,
     width: RAISED_SIZE,
     height: RAISED_SIZE,
     alignItems: 'center',
