@@ -46,6 +46,17 @@ export function buildPost(fields) {
   };
 }
 
+export function buildComment(fields) {
+  return {
+    id: 'comment-1',
+    author: OTHER_RIDER,
+    text: 'Me!',
+    createdAt: CREATED_AT,
+    canDelete: false,
+    ...fields,
+  };
+}
+
 export function buildReport(fields) {
   return {
     id: 'report-1',

@@ -113,6 +113,11 @@ async def test_resubmitted_request_keeps_its_logo(rider, operator):
     assert (request["status"], request["logo"]) == ("requested", logo)
 
 
+async def test_operator_can_download_the_logo_of_a_request(rider, operator):
+    request = await request_club(rider, logoId=(await upload_image(rider))["id"])
+    assert (await operator.get(request["logo"]["path"])).status_code == 200
+
+
 async def test_request_is_decided_once(app, rider, operator):
     club = await create_club(app, rider)
     assert get_error(await reject_request(operator, club)) == (409, "club_request_decided")

@@ -193,6 +193,12 @@ async def test_hidden_club_is_in_no_list(reader, operator, club, post):
     assert lists == [[], [], []]
 
 
+async def test_logo_of_a_hidden_club_is_unreadable(app, rider, other_rider, operator):
+    club = await create_club(app, rider, logoId=(await upload_image(rider))["id"])
+    await report_and_decide(other_rider, operator, "club", club, "hide")
+    assert (await other_rider.get(club["logo"]["path"])).status_code == 404
+
+
 async def test_suspension_signs_out_the_author(reader, author, operator, post):
     await report_and_decide(reader, operator, "post", post, "suspend")
     assert (await author.get("/me")).status_code == 401

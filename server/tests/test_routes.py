@@ -1,11 +1,14 @@
 import asyncio
 import json
+from datetime import timedelta
 
 import httpx
 import pytest
 
 from app.gateways import routing
 from app.polylines import decode_polyline
+from app.services.route_planning import ROUTE_REQUESTS_PER_USER
+from app.services.throttling import count_uses
 from dev.fakes.valhalla import build_error
 from tests.support import get_error, get_json
 
@@ -104,6 +107,24 @@ async def test_malformed_point_is_refused(rider, destination):
 
 async def test_routes_need_a_token(client):
     assert get_error(await request_routes(client)) == (401, "unauthenticated")
+
+
+class TestAtTheRateLimit:
+    @pytest.fixture(autouse=True)
+    async def exhaust_rate_limit(self, resources, rider):
+        for _ in range(ROUTE_REQUESTS_PER_USER.limit - 1):
+            await count_uses(resources, {ROUTE_REQUESTS_PER_USER: rider.user["id"]})
+        get_json(await request_routes(rider))
+
+    async def test_next_request_is_refused(self, rider):
+        assert get_error(await request_routes(rider)) == (429, "too_many_attempts")
+
+    async def test_other_rider_is_not_limited(self, other_rider):
+        assert (await request_routes(other_rider)).status_code == 200
+
+    async def test_limit_resets_after_15_minutes(self, rider, clock):
+        clock.shift(timedelta(minutes=15))
+        assert (await request_routes(rider)).status_code == 200
 
 
 class TestWithoutValhalla:

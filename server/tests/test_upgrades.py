@@ -139,6 +139,12 @@ async def test_failure_keeps_the_quota_and_the_last_result(rider, bike, external
     assert await fetch_ideas(rider, bike) == ideas | {"requestsLeft": 9}
 
 
+async def test_twenty_failures_stop_further_model_calls(rider, bike, external_services):
+    external_services.handlers[HOST] = lambda _: httpx.Response(500)
+    errors = [get_error(await post_upgrade_request(rider, bike)) for _ in range(21)]
+    assert errors == [UNAVAILABLE] * 20 + [(429, "too_many_attempts")]
+
+
 async def test_eleventh_request_is_refused_on_any_bike(rider, bike):
     await use_daily_limit(rider, bike)
     response = await post_upgrade_request(rider, await create_bike(rider))

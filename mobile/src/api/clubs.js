@@ -95,21 +95,23 @@ export function useLeaveClub(clubId, options) {
   );
 }
 
-export function useApproveMember(clubId, userId) {
-  return useCommunityMutation(() =>
+/** Takes the user id. */
+export function useApproveMember(clubId) {
+  return useCommunityMutation((userId) =>
     sendRequest('POST /clubs/{clubId}/members/{userId}/approve', { path: { clubId, userId } }),
   );
 }
 
-/** Also declines a request to join. */
-export function useRemoveMember(clubId, userId) {
-  return useCommunityMutation(() =>
+/** Takes the user id. Also declines a request to join. */
+export function useRemoveMember(clubId) {
+  return useCommunityMutation((userId) =>
     sendRequest('DELETE /clubs/{clubId}/members/{userId}', { path: { clubId, userId } }),
   );
 }
 
-export function useTransferAdmin(clubId, userId) {
-  return useCommunityMutation(() =>
+/** Takes the user id of the new admin. */
+export function useTransferAdmin(clubId) {
+  return useCommunityMutation((userId) =>
     sendRequest('PUT /clubs/{clubId}/admin', { path: { clubId }, body: { userId } }),
   );
 }

@@ -61,8 +61,9 @@ export function useCreatePost() {
   });
 }
 
-export function useDeletePost(postId) {
-  return useCommunityMutation(() => sendRequest('DELETE /posts/{postId}', { path: { postId } }), {
+/** Takes the post id per call, because a list may recycle the row during the confirmation. */
+export function useDeletePost() {
+  return useCommunityMutation((postId) => sendRequest('DELETE /posts/{postId}', { path: { postId } }), {
     closesScreen: true,
   });
 }
@@ -73,8 +74,9 @@ export function useCreateComment(postId) {
   );
 }
 
-export function useDeleteComment(commentId) {
-  return useCommunityMutation(() =>
+/** Takes the comment id. */
+export function useDeleteComment() {
+  return useCommunityMutation((commentId) =>
     sendRequest('DELETE /comments/{commentId}', { path: { commentId } }),
   );
 }

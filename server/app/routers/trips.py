@@ -31,6 +31,7 @@ async def plan_routes(
     request = RouteRequest(
         _parse_point("from", origin), _parse_point("to", destination), avoids_tolls, avoids_highways
     )
+    await route_planning.consume_rate_limit(resources, user.id)
     return await route_planning.plan_routes(resources.gateways.routing, request)
 
 

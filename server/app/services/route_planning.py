@@ -1,3 +1,6 @@
+from datetime import timedelta
+from uuid import UUID
+
 from app.errors import DomainError
 from app.gateways.routing import (
     RoadRoute,
@@ -7,13 +10,21 @@ from app.gateways.routing import (
     RoutingUnavailableError,
 )
 from app.polylines import encode_polyline, simplify_line
+from app.resources import Resources
 from app.schemas.trip import MAX_POINT_COUNT, POLYLINE_PRECISION, RouteOptions, TripRoute
+from app.services.throttling import Throttle, count_uses
 from app.threads import run_in_cpu_thread
+
+ROUTE_REQUESTS_PER_USER = Throttle("routes", 60, timedelta(minutes=15))
 
 
 class SameEndpointsError(DomainError):
     code = "same_endpoints"
     status_code = 422
+
+
+async def consume_rate_limit(resources: Resources, user_id: UUID) -> None:
+    await count_uses(resources, {ROUTE_REQUESTS_PER_USER: str(user_id)})
 
 
 async def plan_routes(client: RoutingClient | None, request: RouteRequest) -> RouteOptions:

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,6 +16,7 @@ from app.schemas.upgrade import (
     UpgradeSuggestion,
 )
 from app.services.bike_access import get_own_bike
+from app.services.throttling import Throttle, throttle_failures
 from app.services.upgrade_prompt import (
     INSTRUCTIONS,
     REPLY_SCHEMA,
@@ -22,6 +24,9 @@ from app.services.upgrade_prompt import (
     parse_suggestions,
 )
 from app.services.upgrade_quota import DAILY_LIMIT, count_requests_left, reserve_request
+
+# A failure does not use the daily quota, but it still costs a call to the model.
+MODEL_FAILURES_PER_USER = Throttle("upgrade_failures", 20, timedelta(hours=1))
 
 
 class SuggestionsUnavailableError(DomainError):
@@ -37,11 +42,12 @@ async def get_ideas(session: AsyncSession, owner_id: UUID, bike_id: UUID) -> Upg
 async def generate_ideas(
     resources: Resources, owner_id: UUID, bike_id: UUID, request: UpgradeRequest
 ) -> UpgradeIdeas:
-    """Ask the model and replace the bike's last result. A failure changes nothing."""
+    """Ask the model and replace the bike's last result. A failure keeps it and the daily quota."""
     async with resources.database.open_reader() as session:
         bike = await get_own_bike(session, owner_id, bike_id)
     async with reserve_request(resources.database, owner_id):
-        suggestions = await _fetch_suggestions(resources.gateways.language_model, bike, request)
+        async with throttle_failures(resources, {MODEL_FAILURES_PER_USER: str(owner_id)}):
+            suggestions = await _fetch_suggestions(resources.gateways.language_model, bike, request)
         result = UpgradeResult(
             bike_id=bike_id,
             budget_band=request.budget_band,

@@ -37,7 +37,7 @@ export default function CheckinFormScreen({ navigation, route: { params = {} } }
 
   /** Resolves to whether the server has the check-in. */
   async function saveCheckin({ photo: chosenPhoto, caption, place }) {
-    const photo = chosenPhoto.uri ? await cropPhoto(chosenPhoto) : chosenPhoto;
+    const photo = chosenPhoto.id ? chosenPhoto : await cropPhoto(chosenPhoto);
     if (checkin) {
       await updateCheckin.mutateAsync({ photo, caption, place: place.isStored ? null : place });
       return true;
@@ -59,6 +59,7 @@ export default function CheckinFormScreen({ navigation, route: { params = {} } }
       title={t(isNew ? 'checkins.newTitle' : 'checkins.editTitle')}
       form={form}
       errorFields={ERROR_FIELDS}
+      initialError={queuedItem?.error}
       onSubmit={submitCheckin}
     >
       <PhotoField />

@@ -22,7 +22,7 @@ import { createStyles, radii, spacing } from '../../theme';
 const ASPECT_RATIO_TOLERANCE = 0.02;
 const PREVIEW_WIDTH = 240;
 
-/** The form value `photo` is a stored file, an uncropped `{ uri, alignment }`, or null. */
+/** The form value `photo` is a cropped file with an `id`, an uncropped `{ uri, alignment }`, or null. */
 export default function PhotoField() {
   const { t } = useTranslation();
   const { pickers } = useAdapters();

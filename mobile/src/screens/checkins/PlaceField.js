@@ -23,7 +23,7 @@ export default function PlaceField({ isPrefilled }) {
   const { choosePlace, picker, isLocating } = usePlacePicker();
   const { status } = usePermission('location');
   const profile = useProfile().data;
-  const { data: position, isLoading } = useQuery({
+  const positionQuery = useQuery({
     queryKey: ['checkinPosition'],
     queryFn: () => location.getPosition(),
     enabled: isPrefilled && status === 'granted',
@@ -31,6 +31,7 @@ export default function PlaceField({ isPrefilled }) {
     staleTime: Infinity,
     meta: { isPersisted: false },
   });
+  const position = positionQuery.data;
   const usesDefault = isPrefilled && !fieldState.isDirty;
 
   useEffect(() => {
@@ -43,13 +44,18 @@ export default function PlaceField({ isPrefilled }) {
     }
   }, [position, profile, resetField, usesDefault]);
 
+  function getHintKey() {
+    if (isLocating || (usesDefault && positionQuery.isLoading)) return 'trips.place.locating';
+    if (usesDefault && positionQuery.isError) return 'trips.place.positionFailed';
+    return 'checkins.placeHint';
+  }
+
   const label = t('checkins.place');
-  const isWaiting = isLocating || (usesDefault && isLoading);
   return (
     <>
       <SelectField
         label={label}
-        hint={t(isWaiting ? 'trips.place.locating' : 'checkins.placeHint')}
+        hint={t(getHintKey())}
         icon={field.value?.isCurrentPosition ? 'crosshairs-gps' : 'map-marker-outline'}
         placeholder={t('checkins.placePlaceholder')}
         valueLabel={field.value && formatPlace(field.value)}

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { CENTRE_ALIGNMENT } from './photoFormat';
 import { requiredChoice } from '../../utils/fieldSchemas';
 
 export const MAX_CAPTION_LENGTH = 280;
@@ -17,9 +16,9 @@ export function buildCheckinValues({ checkin, queuedItem, place }) {
     const { photo, caption, lat, lng, cityName, isCity } = checkin;
     return { photo, caption, place: { lat, lng, cityName, isCity, isStored: true } };
   }
-  const uri = queuedItem?.files[0].uri;
+  const queuedPhoto = queuedItem?.files[0];
   return {
-    photo: uri ? { uri, alignment: CENTRE_ALIGNMENT } : null,
+    photo: queuedPhoto?.uri ? queuedPhoto : null,
     caption: queuedItem?.body.caption ?? '',
     place: place ? { ...place, isCurrentPosition: false } : null,
   };

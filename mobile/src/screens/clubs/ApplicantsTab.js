@@ -36,12 +36,12 @@ export default function ApplicantsTab({ club }) {
 function ApplicantCard({ club, applicant }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
-  const approveMember = useApproveMember(club.id, applicant.id);
-  const removeMember = useRemoveMember(club.id, applicant.id);
+  const approveMember = useApproveMember(club.id);
+  const removeMember = useRemoveMember(club.id);
   const { name } = applicant;
 
   const approveApplicant = useAction(async () => {
-    await approveMember.mutateAsync();
+    await approveMember.mutateAsync(applicant.id);
     haptics.playSuccess();
     showToast(t('clubs.members.approved', { name }));
   });
@@ -53,7 +53,7 @@ function ApplicantCard({ club, applicant }) {
       confirmLabel: t('moderation.decision.reject'),
       isDestructive: true,
     });
-    if (isConfirmed) await removeMember.mutateAsync();
+    if (isConfirmed) await removeMember.mutateAsync(applicant.id);
   });
 
   return (

@@ -8,8 +8,8 @@ import useConfirmBlock from '../moderation/useConfirmBlock';
 
 export default function MemberMenuButton({ club, member }) {
   const { t } = useTranslation();
-  const removeMember = useRemoveMember(club.id, member.id);
-  const transferAdmin = useTransferAdmin(club.id, member.id);
+  const removeMember = useRemoveMember(club.id);
+  const transferAdmin = useTransferAdmin(club.id);
   const confirmBlock = useConfirmBlock();
   const { name } = member;
 
@@ -20,7 +20,7 @@ export default function MemberMenuButton({ club, member }) {
       confirmLabel: t('clubs.members.transfer'),
     });
     if (!isConfirmed) return;
-    await transferAdmin.mutateAsync();
+    await transferAdmin.mutateAsync(member.id);
     showToast(t('clubs.members.transferred', { name }));
   }
 
@@ -32,7 +32,7 @@ export default function MemberMenuButton({ club, member }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await removeMember.mutateAsync();
+    await removeMember.mutateAsync(member.id);
     showToast(t('clubs.members.removed', { name }));
   }
 

@@ -7,7 +7,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 
 export default function CommentRow({ comment }) {
-  const deleteComment = useDeleteComment(comment.id);
+  const deleteComment = useDeleteComment();
   return (
     <Row align="flex-start">
       <RiderAvatar rider={comment.author} size={36} />

@@ -9,7 +9,7 @@ import useReportContent from '../moderation/useReportContent';
 
 /**
  * The menu of a post or a comment; `targetType` says which `content` is.
- * `onRemoved` runs once a deletion or a block has hidden it.
+ * `onDelete` receives its id. `onRemoved` runs once a deletion or a block has hidden it.
  */
 export default function ContentMenuButton({ targetType, content, onDelete, onRemoved }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export default function ContentMenuButton({ targetType, content, onDelete, onRem
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await onDelete();
+    await onDelete(content.id);
     onRemoved?.();
     showToast(t(`clubs.content.${targetType}.deleted`));
   }

@@ -24,7 +24,7 @@ const PREVIEW_LINE_COUNT = 6;
 export default function PostCard({ post, showsClub, isDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deletePost = useDeletePost(post.id);
+  const deletePost = useDeletePost();
   const openPost = () => navigation.navigate('PostDetail', { postId: post.id });
 
   return (

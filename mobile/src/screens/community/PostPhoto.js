@@ -6,7 +6,7 @@ import MediaImage from '../../components/MediaImage';
 import Touchable from '../../components/Touchable';
 import { createStyles, radii } from '../../theme';
 
-/** A cropped thumbnail that opens the whole photo. */
+/** A cropped photo that opens in the viewer. A thumbnail would be blurred at this width. */
 export default function PostPhoto({ photo, author }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -20,7 +20,7 @@ export default function PostPhoto({ photo, author }) {
         navigation.navigate('MediaViewer', { files: [{ ...photo, name: title }], index: 0 })
       }
     >
-      <MediaImage file={photo} style={StyleSheet.absoluteFill} />
+      <MediaImage file={photo} isThumbnail={false} style={StyleSheet.absoluteFill} />
     </Touchable>
   );
 }

@@ -12,6 +12,11 @@ const CHECKIN = buildCheckin();
 const CREATE = 'POST /checkins';
 const UPDATE = 'PATCH /checkins/{checkinId}';
 const PICKED_FILES = [{ kind: 'image', uri: 'file:///foto.heic', name: 'foto.jpg' }];
+const QUEUED_ITEM = {
+  id: 'queued-1',
+  body: { caption: '', at: CHECKIN.at },
+  files: [{ id: 'photo-2', kind: 'image', uri: 'file:///photo-2.jpg', name: 'check-in.jpg' }],
+};
 const API = {
   'GET /me': PROFILE,
   'GET /cities': buildPage([SANTOS]),
@@ -30,6 +35,11 @@ describe('form', () => {
       adapters: { pickers, ...adapters },
       ...options,
     });
+  }
+
+  function renderQueuedForm(fields) {
+    const queuedItem = { ...QUEUED_ITEM, ...fields };
+    return renderForm({ params: { queuedItem, place: DEVICE_POSITION } });
   }
 
   test('a photo is required', async () => {
@@ -75,6 +85,11 @@ describe('form', () => {
     expect(api.listBodies(CREATE)).toMatchObject([{ cityCode: PROFILE.cityCode }]);
   });
 
+  test('a failed position lookup is reported', async () => {
+    await renderForm({ adapters: { location: { getPosition: failToConnect } } });
+    expect(await screen.findByText(/^Could not find your location/)).toBeOnTheScreen();
+  });
+
   test('a chosen city replaces the position', async () => {
     const { api } = await renderForm();
     await tap('Gallery');
@@ -108,11 +123,23 @@ describe('form', () => {
   });
 
   test('an edit of a queued check-in keeps its id and time', async () => {
-    const body = { caption: '', at: CHECKIN.at };
-    const queuedItem = { id: 'queued-1', body, files: PICKED_FILES };
-    const { api } = await renderForm({ params: { queuedItem, place: DEVICE_POSITION } });
+    const { api } = await renderQueuedForm();
     await tap('Save');
-    expect(api.listRequests(UPDATE)).toMatchObject([{ url: '/checkins/queued-1', body }]);
+    expect(api.listRequests(UPDATE)).toMatchObject([
+      { url: '/checkins/queued-1', body: QUEUED_ITEM.body },
+    ]);
+  });
+
+  test('a caption edit of a queued check-in keeps its photo', async () => {
+    const { api } = await renderQueuedForm();
+    await fillField('Caption', 'Praia');
+    await tap('Save');
+    expect(api.listBodies(UPDATE)).toMatchObject([{ caption: 'Praia', photoId: 'photo-2' }]);
+  });
+
+  test('a rejected check-in opens with its reason', async () => {
+    await renderQueuedForm({ error: { code: 'photo_unreadable', params: {} } });
+    expect(await screen.findByText(/^Could not open this photo/)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildClub, buildCommunityApi } from '../../../../test/clubFixtures';
+import { buildClub, buildCommunityApi, buildMember } from '../../../../test/clubFixtures';
 import { buildPage, respondWithError } from '../../../../test/mockApi';
 import renderScreen, { advanceTime, fillField, tap } from '../../../../test/renderScreen';
 import { emitEvent } from '../../../realtime/events';
@@ -130,6 +130,25 @@ describe('club space', () => {
     await tap('Make admin');
     await tap('Make admin');
     expect(api.listBodies('PUT /clubs/{clubId}/admin')).toEqual([{ userId: 'user-2' }]);
+  });
+
+  test.each([
+    ['Make admin', 'PUT /clubs/{clubId}/admin', { body: { userId: 'user-2' } }],
+    ['Remove from club', 'DELETE /clubs/{clubId}/members/{userId}', { url: '/clubs/club-1/members/user-2' }],
+  ])('a refetch during the confirmation of %p keeps its member', async (label, route, expected) => {
+    const { api } = await renderSpace({
+      club: { isAdmin: true },
+      handlers: { [route]: '' },
+      params: { tab: 'members' },
+    });
+    await tap('Options for Beto Reis');
+    await tap(label);
+    const otherMember = buildMember({ id: 'user-3', name: 'Caio Luz' });
+    api.handlers['GET /clubs/{clubId}/members'] = buildPage([otherMember]);
+    act(() => emitEvent('connected'));
+    await screen.findByText('Caio Luz', { includeHiddenElements: true });
+    await tap(label);
+    expect(api.listRequests(route)).toMatchObject([expected]);
   });
 
   test.each([

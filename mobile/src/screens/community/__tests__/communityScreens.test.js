@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildClub, buildCommunityApi, buildPost, VIEWER } from '../../../../test/clubFixtures';
+import { buildClub, buildComment, buildCommunityApi, buildPost, VIEWER } from '../../../../test/clubFixtures';
 import { buildPage, failToConnect, respondNever } from '../../../../test/mockApi';
 import renderScreen, { fillField, PREVIOUS_SCREEN, tap } from '../../../../test/renderScreen';
+import { emitEvent } from '../../../realtime/events';
 import CommunityScreen from '../CommunityScreen';
 import formatAge from '../formatAge';
 import PostDetailScreen from '../PostDetailScreen';
@@ -77,10 +78,26 @@ describe('community tab', () => {
     await tap('Block');
     expect(await screen.findByText('The feed is empty')).toBeOnTheScreen();
   });
+
+  test('a refetch during the confirmation does not change the post to delete', async () => {
+    const { api } = await renderTab({
+      'GET /me/feed': buildPage([buildPost({ canDelete: true })]),
+      'DELETE /posts/{postId}': '',
+    });
+    await tap(POST_MENU);
+    await tap('Delete');
+    api.handlers['GET /me/feed'] = buildPage([buildPost({ id: 'post-2', text: 'Newer' })]);
+    act(() => emitEvent('connected'));
+    await screen.findByText('Newer', { includeHiddenElements: true });
+    await tap('Delete');
+    expect(api.listRequests('DELETE /posts/{postId}')).toMatchObject([{ url: '/posts/post-1' }]);
+  });
 });
 
 describe('post detail', () => {
   const CREATE_COMMENT = 'POST /posts/{postId}/comments';
+  const LIST_COMMENTS = 'GET /posts/{postId}/comments';
+  const DELETE_COMMENT = 'DELETE /comments/{commentId}';
   const renderDetail = (handlers) =>
     renderWithClub(PostDetailScreen, handlers, { postId: 'post-1' });
 
@@ -105,6 +122,20 @@ describe('post detail', () => {
     await fillField('Your comment', 'Me!');
     await tap('Back');
     expect(await screen.findByText('Discard the comment?')).toBeOnTheScreen();
+  });
+
+  test('a refetch during the confirmation does not change the comment to delete', async () => {
+    const { api } = await renderDetail({
+      [LIST_COMMENTS]: buildPage([buildComment({ canDelete: true })]),
+      [DELETE_COMMENT]: '',
+    });
+    await tap(/^Options for the comment/);
+    await tap('Delete');
+    api.handlers[LIST_COMMENTS] = buildPage([buildComment({ id: 'comment-2', text: 'Newer' })]);
+    act(() => emitEvent('connected'));
+    await screen.findByText('Newer', { includeHiddenElements: true });
+    await tap('Delete');
+    expect(api.listRequests(DELETE_COMMENT)).toMatchObject([{ url: '/comments/comment-1' }]);
   });
 
   test('deleting the post closes the screen', async () => {
