@@ -63,9 +63,12 @@ export function useCreatePost() {
 
 /** Takes the post id per call, because a list may recycle the row during the confirmation. */
 export function useDeletePost() {
-  return useCommunityMutation((postId) => sendRequest('DELETE /posts/{postId}', { path: { postId } }), {
-    closesScreen: true,
-  });
+  return useCommunityMutation(
+    (postId) => sendRequest('DELETE /posts/{postId}', { path: { postId } }),
+    {
+      closesScreen: true,
+    },
+  );
 }
 
 export function useCreateComment(postId) {

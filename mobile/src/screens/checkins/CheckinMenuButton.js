@@ -42,5 +42,7 @@ export default function CheckinMenuButton({ checkin }) {
     if (action === 'delete') await confirmDeletion();
   });
 
-  return <IconButton icon="dots-horizontal" label={t('common.moreOptions')} onPress={openMenu.run} />;
+  return (
+    <IconButton icon="dots-horizontal" label={t('common.moreOptions')} onPress={openMenu.run} />
+  );
 }

@@ -134,7 +134,11 @@ describe('club space', () => {
 
   test.each([
     ['Make admin', 'PUT /clubs/{clubId}/admin', { body: { userId: 'user-2' } }],
-    ['Remove from club', 'DELETE /clubs/{clubId}/members/{userId}', { url: '/clubs/club-1/members/user-2' }],
+    [
+      'Remove from club',
+      'DELETE /clubs/{clubId}/members/{userId}',
+      { url: '/clubs/club-1/members/user-2' },
+    ],
   ])('a refetch during the confirmation of %p keeps its member', async (label, route, expected) => {
     const { api } = await renderSpace({
       club: { isAdmin: true },

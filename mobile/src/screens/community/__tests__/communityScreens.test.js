@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildClub, buildComment, buildCommunityApi, buildPost, VIEWER } from '../../../../test/clubFixtures';
+import {
+  buildClub,
+  buildComment,
+  buildCommunityApi,
+  buildPost,
+  VIEWER,
+} from '../../../../test/clubFixtures';
 import { buildPage, failToConnect, respondNever } from '../../../../test/mockApi';
 import renderScreen, { fillField, PREVIOUS_SCREEN, tap } from '../../../../test/renderScreen';
 import { emitEvent } from '../../../realtime/events';
