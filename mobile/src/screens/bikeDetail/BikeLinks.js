@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import { joinDetails } from '../../utils/bikes';
 
 export default function BikeLinks({ bikeId }) {
   const { t } = useTranslation();
@@ -10,6 +11,12 @@ export default function BikeLinks({ bikeId }) {
   const openScreen = (name) => navigation.navigate(name, { bikeId });
   return (
     <Card>
+      <ListRow
+        icon="bell-ring-outline"
+        title={t('reminders.title')}
+        subtitle={joinDetails(t('bike.tabs.maintenance'), t('reminders.documents'))}
+        onPress={() => openScreen('Reminders')}
+      />
       <ListRow
         icon="chart-bar"
         title={t('costs.title')}
