@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import Button from './Button';
+import ListCell from './ListCell';
 import QueryView from './QueryView';
 import { useContentPadding } from './Screen';
 import Skeleton from './Skeleton';
@@ -39,6 +40,7 @@ export default function QueryList({ query, header, empty, skeletonHeights, ...pr
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={
