@@ -65,7 +65,8 @@ defineTour('maintenance form', async ({ page, capture }) => {
   const bike = await createBike(rider, { model: 'CB 300F Twister', currentKm: 18_420 });
   await createEntry(rider, bike, { date: getDateBefore(100), km: 15_000 });
   await openApp(page, rider);
-  await tap(page, 'Registrar');
+  await tap(page, 'Manutenção');
+  await tap(page, 'Óleo', 'checkbox');
   await fillField(page, 'Quilometragem', '14.200');
   await fillField(page, 'Custo', '89,90');
   await tap(page, 'Anexar');

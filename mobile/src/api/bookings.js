@@ -7,7 +7,7 @@ import usePagedQuery from './usePagedQuery';
 import useIsLive from '../realtime/useIsLive';
 
 export const BOOKINGS_KEY = ['bookings'];
-const OPEN_BOOKINGS_KEY = [...BOOKINGS_KEY, 'open'];
+export const OPEN_BOOKINGS_KEY = [...BOOKINGS_KEY, 'open'];
 const POLL_INTERVAL_MS = 20_000;
 const SLOT_REFRESH_INTERVAL_MS = 60_000;
 

@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { usePollingFallback } from './bookings';
 import { sendRequest } from './client';
 import usePagedQuery from './usePagedQuery';
+import { isBookingOpen } from '../utils/bookings';
 
 export const QUEUE_KEY = ['partnerQueue'];
 // No event announces that the date has changed.
@@ -18,10 +19,18 @@ export function useQueueSummary() {
 }
 
 function listDayItems({ blocks, bookings }) {
-  return [...bookings, ...blocks];
+  const getStart = (item) => Date.parse(item.slotStart ?? item.startsAt);
+  const openItems = [...bookings.filter(isBookingOpen), ...blocks];
+  return [
+    ...openItems.sort((first, second) => getStart(first) - getStart(second)),
+    ...bookings.filter((booking) => !isBookingOpen(booking)),
+  ];
 }
 
-/** `data` is the bookings and then the time blocks of a {@link import('./schema').QueueDay}. */
+/**
+ * `data` is the open bookings and time blocks of a {@link import('./schema').QueueDay} by start
+ * time, followed by its finished bookings.
+ */
 export function useQueueDay(date) {
   return useQuery({
     queryKey: [...QUEUE_KEY, 'day', date],

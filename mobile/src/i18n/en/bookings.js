@@ -15,6 +15,7 @@ export default {
   slotRequired: 'Choose a time',
   paymentHint: 'Times are local to the workshop. You pay there, after the service.',
   insideCutoff: 'Less than {{duration}} to go: you will not be able to cancel in the app.',
+  alreadySent: 'Your earlier request had already been sent: {{slot}}',
   needsConnection: 'Booking needs an internet connection.',
   noSlotsTitle: 'No open slot in the next 30 days',
   noSlotsMessage: 'Try another service or another workshop.',
@@ -64,8 +65,13 @@ export default {
   entryWritten: 'Added to the maintenance history',
   entryHint: 'View the entry or attach the invoice',
   verified: 'Verified by the workshop',
-  reminderTitle: 'Your slot is at {{time}}',
-  reminderBody: '{{serviceName}} at {{partnerName}}',
+  reminders: {
+    requested: {
+      title: 'You requested a slot at {{time}}',
+      body: 'Check whether {{partnerName}} confirmed it.',
+    },
+    confirmed: { title: 'Your slot is at {{time}}', body: '{{serviceName}} at {{partnerName}}' },
+  },
   rate: 'Rate',
   ratePrompt: 'How was the service?',
   starCount_one: '{{count}} star',

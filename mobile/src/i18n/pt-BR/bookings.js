@@ -15,6 +15,7 @@ export default {
   slotRequired: 'Escolha um horário',
   paymentHint: 'Horário local da oficina. Você paga lá, depois do serviço.',
   insideCutoff: 'Faltam menos de {{duration}}: não será possível cancelar pelo app.',
+  alreadySent: 'Seu pedido anterior já tinha sido enviado: {{slot}}',
   needsConnection: 'Para agendar, você precisa de internet.',
   noSlotsTitle: 'Sem horário nos próximos 30 dias',
   noSlotsMessage: 'Tente outro serviço ou outra oficina.',
@@ -64,8 +65,13 @@ export default {
   entryWritten: 'Registrado no histórico da moto',
   entryHint: 'Veja o registro ou anexe a nota',
   verified: 'Verificado pela oficina',
-  reminderTitle: 'Seu horário é às {{time}}',
-  reminderBody: '{{serviceName}} em {{partnerName}}',
+  reminders: {
+    requested: {
+      title: 'Você pediu um horário às {{time}}',
+      body: 'Veja se {{partnerName}} confirmou.',
+    },
+    confirmed: { title: 'Seu horário é às {{time}}', body: '{{serviceName}} · {{partnerName}}' },
+  },
   rate: 'Avaliar',
   ratePrompt: 'Como foi o serviço?',
   starCount_one: '{{count}} estrela',
@@ -98,17 +104,23 @@ export default {
     booking_requested: { title: 'Novo pedido de agendamento', body: '{{serviceName}} · {{slot}}' },
     booking_confirmed: {
       title: 'Agendamento confirmado',
-      body: '{{serviceName}} em {{partnerName}} · {{slot}}',
+      body: '{{serviceName}} · {{partnerName}} · {{slot}}',
     },
     booking_in_progress: {
       title: 'Sua moto está em serviço',
-      body: '{{serviceName}} em {{partnerName}}',
+      body: '{{serviceName}} · {{partnerName}}',
     },
-    booking_ready: { title: 'Sua moto está pronta', body: 'Já pode buscar em {{partnerName}}.' },
-    booking_completed: { title: 'Serviço concluído', body: 'Conte como foi em {{partnerName}}.' },
+    booking_ready: {
+      title: 'Sua moto está pronta',
+      body: '{{partnerName}} avisa que você já pode buscá-la.',
+    },
+    booking_completed: {
+      title: 'Serviço concluído',
+      body: '{{partnerName}} quer saber o que você achou.',
+    },
     booking_no_show: {
       title: 'Você perdeu o horário',
-      body: '{{serviceName}} em {{partnerName}} · {{slot}}',
+      body: '{{serviceName}} · {{partnerName}} · {{slot}}',
     },
     booking_canceled_rider: { title: 'O piloto cancelou', body: '{{serviceName}} · {{slot}}' },
     booking_canceled_partner: {

@@ -20,7 +20,9 @@ import useAdapters from '../../hooks/useAdapters';
 import useIsOnline from '../../hooks/useIsOnline';
 import useRecordId from '../../hooks/useRecordId';
 import useZodForm from '../../hooks/useZodForm';
+import { showToast } from '../../stores/overlays';
 import { joinDetails } from '../../utils/bikes';
+import { formatBookingSlot } from '../../utils/bookings';
 import { requiredChoice } from '../../utils/fieldSchemas';
 import { formatDayAndTime } from '../../utils/slotTimes';
 
@@ -82,6 +84,11 @@ function findInitialService(services, { serviceId, maintenanceType }) {
     .sort((first, second) => first.maintenanceTypes.length - second.maintenanceTypes.length)[0];
 }
 
+/** After a lost response, a retry returns the first booking even if the form has changed. */
+function isEarlierRequest(booking, values) {
+  return Object.entries(values).some(([name, value]) => booking[name] !== value);
+}
+
 function BookingForm({ partner, bikes, preselection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -105,7 +112,11 @@ function BookingForm({ partner, bikes, preselection }) {
   async function submitBooking(values) {
     try {
       const booking = await createBooking.mutateAsync({ ...values, id: bookingId });
-      haptics.playSuccess();
+      if (isEarlierRequest(booking, values)) {
+        showToast(t('bookings.alreadySent', { slot: formatBookingSlot(booking) }), 'warning');
+      } else {
+        haptics.playSuccess();
+      }
       navigation.replace('BookingDetail', { bookingId: booking.id });
     } catch (error) {
       if (LOST_SLOT_CODES.includes(error.code)) form.setValue('slotStart', null);

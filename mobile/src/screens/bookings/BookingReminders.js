@@ -6,11 +6,15 @@ import { useProfile } from '../../api/accounts';
 import { useOpenBookings } from '../../api/bookings';
 import useAdapters from '../../hooks/useAdapters';
 import usePermission from '../../hooks/usePermission';
+import { isBookingUpcoming } from '../../utils/bookings';
 import { formatTime, MINUTE_MS } from '../../utils/slotTimes';
 
 const REMINDER_LEAD_MS = 60 * MINUTE_MS;
 
-/** Keeps one reminder scheduled on the device for each confirmed booking. Renders nothing. */
+/**
+ * Keeps one reminder scheduled on the device for each upcoming booking. A request has one too,
+ * because its confirmation does not reach a closed app. Renders nothing.
+ */
 export default function BookingReminders() {
   const { t } = useTranslation();
   const { notifications } = useAdapters();
@@ -22,14 +26,14 @@ export default function BookingReminders() {
   useEffect(() => {
     if (!bookings || isEnabled === undefined || !isPermitted) return;
     const reminders = bookings
-      .filter((booking) => isEnabled && booking.status === 'confirmed')
+      .filter((booking) => isEnabled && isBookingUpcoming(booking))
       .map((booking) => ({
         id: booking.id,
         date: new Date(Date.parse(booking.slotStart) - REMINDER_LEAD_MS),
-        title: t('bookings.reminderTitle', {
+        title: t(`bookings.reminders.${booking.status}.title`, {
           time: formatTime(booking.slotStart, booking.utcOffsetMin),
         }),
-        body: t('bookings.reminderBody', {
+        body: t(`bookings.reminders.${booking.status}.body`, {
           serviceName: booking.serviceName,
           partnerName: booking.partner.name,
         }),

@@ -2,27 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Row from '../../components/Row';
-import useAction from '../../hooks/useAction';
-import useAdapters from '../../hooks/useAdapters';
-import { chooseAction } from '../../stores/overlays';
-import { buildGoogleMapsUrl, buildWazeUrl } from '../../utils/directions';
+import usePartnerContact from '../partners/usePartnerContact';
 
 export default function PartnerContactButtons({ partner }) {
   const { t } = useTranslation();
-  const { links } = useAdapters();
-  const callPartner = useAction(() => links.openUrl(`tel:${partner.phone}`));
-  const openDirections = useAction(async () => {
-    const url = await chooseAction({
-      title: t('bookings.directions'),
-      message: partner.address,
-      actions: [
-        { value: buildWazeUrl(partner), icon: 'waze', label: 'Waze' },
-        { value: buildGoogleMapsUrl(partner), icon: 'google-maps', label: 'Google Maps' },
-      ],
-    });
-    if (url) await links.openUrl(url);
-  });
-
+  const { callPartner, openDirections } = usePartnerContact(partner);
   return (
     <Row wraps gap="sm">
       <Button
@@ -30,14 +14,14 @@ export default function PartnerContactButtons({ partner }) {
         variant="outline"
         icon="navigation-variant-outline"
         label={t('bookings.directions')}
-        onPress={openDirections.run}
+        onPress={openDirections}
       />
       <Button
         grows
         variant="outline"
         icon="phone-outline"
         label={t('bookings.call')}
-        onPress={callPartner.run}
+        onPress={callPartner}
       />
     </Row>
   );

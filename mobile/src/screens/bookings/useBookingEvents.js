@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { BIKES_KEY } from '../../api/bikes';
-import { BOOKINGS_KEY } from '../../api/bookings';
+import { BOOKINGS_KEY, OPEN_BOOKINGS_KEY } from '../../api/bookings';
 import { HISTORY_KEY } from '../../api/history';
 import { QUEUE_KEY } from '../../api/partnerQueue';
 import useRealtimeEvent from '../../realtime/useRealtimeEvent';
@@ -14,10 +14,16 @@ export default function useBookingEvents() {
     for (const queryKey of queryKeys) queryClient.invalidateQueries({ queryKey });
   }
 
-  useRealtimeEvent('booking.status', ({ status }) =>
+  function refreshBookings({ mayBeCompleted }) {
     // A completion also changes the km, score and entries of the bike.
-    refreshQueries(BOOKINGS_KEY, QUEUE_KEY, status === 'completed' ? BIKES_KEY : HISTORY_KEY),
+    refreshQueries(BOOKINGS_KEY, QUEUE_KEY, mayBeCompleted ? BIKES_KEY : HISTORY_KEY);
+  }
+
+  useRealtimeEvent('booking.status', ({ status }) =>
+    refreshBookings({ mayBeCompleted: status === 'completed' }),
   );
   useRealtimeEvent('queue.changed', () => refreshQueries(QUEUE_KEY));
-  useRealtimeEvent('connected', () => refreshQueries(BOOKINGS_KEY, QUEUE_KEY, HISTORY_KEY));
+  useRealtimeEvent('connected', () =>
+    refreshBookings({ mayBeCompleted: queryClient.getQueryData(OPEN_BOOKINGS_KEY)?.length > 0 }),
+  );
 }

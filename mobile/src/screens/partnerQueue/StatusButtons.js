@@ -7,6 +7,8 @@ import Row from '../../components/Row';
 import useAction from '../../hooks/useAction';
 import useAdapters from '../../hooks/useAdapters';
 import { confirmAction } from '../../stores/overlays';
+import { formatBookingSlot } from '../../utils/bookings';
+import { getPartnerDate } from '../../utils/slotTimes';
 import useNow from '../bookings/useNow';
 
 const NEXT_STATUSES = {
@@ -29,6 +31,8 @@ export default function StatusButtons({ booking, isCompact }) {
   });
   const nextStatus = NEXT_STATUSES[booking.status];
   const isRequest = booking.status === 'requested';
+  const isEarlyStart =
+    booking.status === 'confirmed' && booking.date > getPartnerDate(now, booking.utcOffsetMin);
   const canMarkNoShow =
     booking.status === 'confirmed' &&
     now >= Date.parse(booking.slotStart) &&
@@ -36,7 +40,18 @@ export default function StatusButtons({ booking, isCompact }) {
 
   function advanceBooking() {
     if (nextStatus === 'completed') navigation.navigate('CompletionForm', { booking });
+    else if (isEarlyStart) confirmEarlyStart();
     else move.run(nextStatus);
+  }
+
+  // "Start" replaces "Confirm" in the same position, and a started booking cannot be canceled.
+  async function confirmEarlyStart() {
+    const isConfirmed = await confirmAction({
+      title: t('partnerQueue.earlyStartTitle'),
+      message: t('partnerQueue.earlyStartMessage', { slot: formatBookingSlot(booking) }),
+      confirmLabel: t('partnerQueue.confirmEarlyStart'),
+    });
+    if (isConfirmed) await move.run('in_progress');
   }
 
   async function confirmNoShow() {

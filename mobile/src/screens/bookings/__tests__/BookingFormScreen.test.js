@@ -78,6 +78,16 @@ test('a retry after a lost response sends the same request', async () => {
   expect(secondBody.id).toBe(firstBody.id);
 });
 
+test.each([
+  ['the chosen slot has no warning', '2026-06-15T17:00:00Z', 0],
+  ['an earlier request has a warning', '2026-06-15T13:00:00Z', 1],
+])('a response with %s', async (_name, slotStart, warningCount) => {
+  await renderForm({ 'POST /bookings': buildBooking({ bikeId: 'bike-2', slotStart }) });
+  await tap('14:00', 'radio');
+  await tap(/^Book/);
+  expect(screen.queryAllByText(/had already been sent/)).toHaveLength(warningCount);
+});
+
 test('changing the service clears the slot', async () => {
   await renderForm();
   await tap('14:00', 'radio');

@@ -3,14 +3,11 @@ import { buildPage } from '../../../../test/mockApi';
 import renderScreen, { advanceTime } from '../../../../test/renderScreen';
 import BookingReminders from '../BookingReminders';
 
-async function renderReminders({ notifiesReminders = true } = {}) {
+async function renderReminders({ status = 'confirmed', notifiesReminders = true } = {}) {
   const result = await renderScreen(BookingReminders, {
     api: {
       'GET /me': { notifiesReminders },
-      'GET /me/open-bookings': buildPage([
-        buildBooking({ status: 'confirmed' }),
-        buildBooking({ id: 'booking-2', status: 'requested' }),
-      ]),
+      'GET /me/open-bookings': buildPage([buildBooking({ status })]),
     },
     adapters: { permissions: { getStatus: async () => 'granted' } },
   });
@@ -30,6 +27,18 @@ test('a confirmed booking has a reminder an hour before its slot', async () => {
       screenParams: { bookingId: 'booking-1' },
     },
   ]);
+});
+
+test('the reminder of a request says to check for the confirmation', async () => {
+  const { replaceScheduled } = await renderReminders({ status: 'requested' });
+  expect(replaceScheduled).toHaveBeenLastCalledWith('bookings', [
+    expect.objectContaining({ body: 'Check whether Ponto Morto confirmed it.' }),
+  ]);
+});
+
+test('work in progress has no reminder', async () => {
+  const { replaceScheduled } = await renderReminders({ status: 'in_progress' });
+  expect(replaceScheduled).toHaveBeenLastCalledWith('bookings', []);
 });
 
 test('a cancellation removes the reminder', async () => {

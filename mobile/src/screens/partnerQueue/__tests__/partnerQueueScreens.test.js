@@ -32,11 +32,11 @@ const SUMMARY = {
 };
 
 describe('the console', () => {
-  function renderConsole(bookings) {
+  function renderConsole(bookings, blocks = []) {
     return renderScreen(withBookingEvents(PartnerConsoleScreen), {
       api: {
         'GET /queue/summary': SUMMARY,
-        [DAY_ROUTE]: { bookings, blocks: [] },
+        [DAY_ROUTE]: { bookings, blocks },
         [STATUS_ROUTE]: buildBooking(),
       },
     });
@@ -47,9 +47,31 @@ describe('the console', () => {
     ['confirmed', 'Start service', 'in_progress'],
     ['in_progress', 'Mark as ready', 'ready'],
   ])('moves a booking one step from %s', async (status, label, expectedStatus) => {
-    const { api } = await renderConsole([buildBooking({ status })]);
+    const { api } = await renderConsole([buildBooking({ status, date: SUMMARY.today })]);
     await tap(label);
     expect(api.listBodies(STATUS_ROUTE)).toEqual([{ status: expectedStatus }]);
+  });
+
+  test('asks before starting a booking of a later day', async () => {
+    const { api } = await renderConsole([buildBooking({ status: 'confirmed' })]);
+    await tap('Start service');
+    expect(api.listBodies(STATUS_ROUTE)).toEqual([]);
+    await tap('Start now');
+    expect(api.listBodies(STATUS_ROUTE)).toEqual([{ status: 'in_progress' }]);
+  });
+
+  test('lists a time block before a later booking', async () => {
+    const block = {
+      id: 'block-1',
+      serviceName: 'Tyre change',
+      startsAt: '2026-06-15T13:00:00Z',
+      endsAt: '2026-06-15T14:00:00Z',
+      utcOffsetMin: -180,
+      note: '',
+    };
+    await renderConsole([buildBooking()], [block]);
+    const [firstItem] = await screen.findAllByText(/^(Oil|Tyre) change$/);
+    expect(firstItem).toHaveTextContent('Tyre change');
   });
 
   test('shows a new request when its event arrives', async () => {
