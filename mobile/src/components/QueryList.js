@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,13 +17,26 @@ const NO_ITEMS = [];
  * The scrolling body of a Screen with `isScrollable={false}`: a list of `query.data`, with its
  * loading, error and `empty` states, pull to refresh, and paging for a usePagedQuery.
  */
-export default function QueryList({ query, header, empty, skeletonHeights, ...props }) {
+export default function QueryList({
+  query,
+  header,
+  empty,
+  skeletonHeights,
+  keyExtractor = getItemId,
+  renderItem,
+  ...props
+}) {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   const refreshControl = usePullToRefresh(query.refetch);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  // Without the key, a recycled row would carry its state and pending action to another record.
+  function renderKeyedItem(row) {
+    return <Fragment key={keyExtractor(row.item, row.index)}>{renderItem(row)}</Fragment>;
   }
 
   const nextPageIndicator = query.isError ? (
@@ -34,7 +48,8 @@ export default function QueryList({ query, header, empty, skeletonHeights, ...pr
   return (
     <FlashList
       data={query.data ?? NO_ITEMS}
-      keyExtractor={getItemId}
+      keyExtractor={keyExtractor}
+      renderItem={renderKeyedItem}
       contentContainerStyle={contentPadding}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

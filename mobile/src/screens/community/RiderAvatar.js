@@ -2,14 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Text from '../../components/Text';
 import { radii, useTheme } from '../../theme';
+import { getInitials } from '../../utils/names';
 
 const TONES = ['accent', 'success', 'warning', 'danger'];
-
-function getInitials(name) {
-  const words = name.split(' ');
-  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
-  return outerWords.map((word) => [...word][0].toUpperCase()).join('');
-}
 
 /** The initials of `rider`, in a colour that is constant for that name. */
 export default function RiderAvatar({ rider, size = 42 }) {

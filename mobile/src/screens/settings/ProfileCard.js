@@ -9,11 +9,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { createStyles, radii } from '../../theme';
-
-function getInitials(name) {
-  const letters = name.split(' ').map(([firstLetter]) => firstLetter);
-  return (letters.length > 1 ? letters[0] + letters[letters.length - 1] : letters[0]).toUpperCase();
-}
+import { getInitials } from '../../utils/names';
 
 export default function ProfileCard({ profile }) {
   const { t } = useTranslation();

@@ -1,0 +1,6 @@
+/** Returns the first letters of the first and last words of name. */
+export function getInitials(name) {
+  const words = name.split(' ');
+  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  return outerWords.map((word) => [...word][0].toUpperCase()).join('');
+}
