@@ -56,6 +56,12 @@ async def test_an_account_is_added_by_phone(resources, owner, rider):
     assert get_json(await post_member(owner, "(11) 98765-4321"))["id"] == rider.user["id"]
 
 
+async def test_the_contact_of_a_member_is_masked(owner, rider):
+    email = rider.user["email"]
+    member = get_json(await post_member(owner, email))
+    assert member["contact"] == f"{email[0]}•••@example.com"
+
+
 async def test_an_unknown_contact_is_refused(owner):
     response = await post_member(owner, "nobody@example.com")
     assert get_error(response) == (422, "staff_account_not_found")

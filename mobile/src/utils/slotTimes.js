@@ -14,6 +14,11 @@ export function getPartnerDate(instant, utcOffsetMin) {
   return convertToPartnerTime(instant, utcOffsetMin).slice(0, 10);
 }
 
+/** False for null, and for the expired slot of a cached response. */
+export function isSlotInFuture(slotStart) {
+  return Date.parse(slotStart) > Date.now();
+}
+
 /** Formats as "14:30". */
 export function formatTime(instant, utcOffsetMin) {
   return convertToPartnerTime(instant, utcOffsetMin).slice(11, 16);

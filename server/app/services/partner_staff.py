@@ -100,12 +100,20 @@ async def set_staff_role(session: AsyncSession, user_ids: Collection[UUID], role
 
 
 def build_staff_member(partner: Partner, user: User) -> StaffMember:
+    """Mask the contact of a member: an owner who adds a phone must not learn its e-mail."""
+    is_owner = user.id == partner.owner_id
     return StaffMember(
         id=user.id,
         name=user.name,
-        contact=user.email or user.phone or "",
-        is_owner=user.id == partner.owner_id,
+        contact=(user.email or user.phone or "") if is_owner else _mask_contact(user),
+        is_owner=is_owner,
     )
+
+
+def _mask_contact(user: User) -> str:
+    if user.email:
+        return f"{user.email[0]}•••@{user.email.rpartition('@')[2]}"
+    return f"•••• {user.phone[-4:]}" if user.phone else ""
 
 
 def _match_contact(contact: str) -> ColumnElement[bool]:

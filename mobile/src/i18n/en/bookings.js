@@ -52,8 +52,6 @@ export default {
   reason: 'Reason given',
   removedBike: 'Removed motorcycle',
   removedRider: 'Removed account',
-  directions: 'Directions',
-  call: 'Call',
   cancel: 'Cancel booking',
   cancelDeadline: 'Cancellation deadline: {{deadline}}',
   cancelTitle: 'Cancel this booking?',

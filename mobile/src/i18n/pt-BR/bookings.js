@@ -52,8 +52,6 @@ export default {
   reason: 'Motivo informado',
   removedBike: 'Moto removida',
   removedRider: 'Conta removida',
-  directions: 'Como chegar',
-  call: 'Ligar',
   cancel: 'Cancelar agendamento',
   cancelDeadline: 'Prazo para cancelar: {{deadline}}',
   cancelTitle: 'Cancelar agendamento?',

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import BookingSummary from './BookingSummary';
 import BookingTimeline from './BookingTimeline';
 import CancelSection from './CancelSection';
-import PartnerContactButtons from './PartnerContactButtons';
 import ReviewCard from './ReviewCard';
 import StarInput from './StarInput';
 import StatusCard from './StatusCard';
@@ -25,6 +24,7 @@ import {
   isBookingOpen,
   isBookingUpcoming,
 } from '../../utils/bookings';
+import PartnerContactButtons from '../partners/PartnerContactButtons';
 
 /** Params: `bookingId`. */
 export default function BookingDetailScreen({ route }) {

@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import { CATEGORY_ICONS, formatDistance, formatRating } from '../../utils/partners';
-import { formatDayAndTime } from '../../utils/slotTimes';
+import { formatDayAndTime, isSlotInFuture } from '../../utils/slotTimes';
 
 /** `partner` is a NearbyPartner. `summary` ends the subtitle; `trailing` replaces the chevron. */
 export default function PartnerCard({ partner, summary, trailing, ...props }) {
@@ -21,15 +21,14 @@ export default function PartnerCard({ partner, summary, trailing, ...props }) {
         trailing={trailing ?? <Icon name="chevron-right" tone="neutral" />}
       />
       <Row wraps gap="xs">
-        {partner.nextSlot ? (
+        {isSlotInFuture(partner.nextSlot) && (
           <Badge
             tone="success"
             icon="clock-outline"
             label={formatDayAndTime(partner.nextSlot, partner.utcOffsetMin)}
           />
-        ) : (
-          <Badge icon="clock-outline" label={t('partners.noSlots')} />
         )}
+        {!partner.nextSlot && <Badge icon="clock-outline" label={t('partners.noSlots')} />}
         {partner.hasBenefit && (
           <Badge tone="accent" icon="crown-outline" label={t('partners.benefit')} />
         )}

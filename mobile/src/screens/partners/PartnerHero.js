@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import usePartnerContact from './usePartnerContact';
+import PartnerContactButtons from './PartnerContactButtons';
 import Badge from '../../components/Badge';
-import Button from '../../components/Button';
 import DarkCard from '../../components/DarkCard';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { formatStars } from '../../utils/partners';
-import { formatDayAndTime } from '../../utils/slotTimes';
+import { formatDayAndTime, isSlotInFuture } from '../../utils/slotTimes';
 
 export default function PartnerHero({ partner }) {
   const { t } = useTranslation();
-  const { callPartner, openDirections } = usePartnerContact(partner);
   return (
     <DarkCard hasGradient>
       <Row wraps align="flex-start" justify="space-between">
@@ -31,31 +29,14 @@ export default function PartnerHero({ partner }) {
         />
       </Row>
       {Boolean(partner.description) && <Text>{partner.description}</Text>}
-      {partner.nextSlot && (
+      {isSlotInFuture(partner.nextSlot) && (
         <Text variant="captionStrong" tone="accent">
           {t('partners.nextSlot', {
             slot: formatDayAndTime(partner.nextSlot, partner.utcOffsetMin),
           })}
         </Text>
       )}
-      <Row wraps gap="sm">
-        <Button
-          grows
-          isCompact
-          variant="outline"
-          icon="navigation-variant-outline"
-          label={t('partners.directions')}
-          onPress={openDirections}
-        />
-        <Button
-          grows
-          isCompact
-          variant="outline"
-          icon="phone-outline"
-          label={t('partners.call')}
-          onPress={callPartner}
-        />
-      </Row>
+      <PartnerContactButtons isCompact partner={partner} />
     </DarkCard>
   );
 }

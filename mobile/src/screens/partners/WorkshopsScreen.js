@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import ApplicationCard from './ApplicationCard';
 import NoPartners from './NoPartners';
 import { OriginBanner, OriginButton } from './OriginPicker';
 import PartnerCard from './PartnerCard';
@@ -13,6 +15,7 @@ import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SearchInput from '../../components/SearchInput';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
+import { spacing } from '../../theme';
 import { CATEGORY_ICONS, PARTNER_CATEGORIES } from '../../utils/partners';
 
 export default function WorkshopsScreen({ navigation }) {
@@ -97,6 +100,8 @@ export default function WorkshopsScreen({ navigation }) {
         skeletonHeights={[200, 112, 112]}
         header={header}
         empty={empty}
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={partners?.length > 0 ? <ApplicationCard /> : null}
         renderItem={({ item: partner }) => (
           <PartnerCard
             partner={partner}
@@ -115,3 +120,5 @@ function moveToFront(partners, partnerId) {
   const isSelected = (partner) => partner.id === partnerId;
   return [...partners.filter(isSelected), ...partners.filter((partner) => !isSelected(partner))];
 }
+
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.md } });

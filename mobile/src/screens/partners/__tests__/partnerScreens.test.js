@@ -46,6 +46,18 @@ describe('the list', () => {
     expect(screen.getByText('Subscriber benefit')).toBeOnTheScreen();
   });
 
+  test('a next slot that has passed is not shown', async () => {
+    await renderList([buildPartner({ nextSlot: '2026-06-15T11:00:00Z' })]);
+    await screen.findByText('Ponto Morto');
+    expect(screen.queryByText('Today, 08:00')).toBeNull();
+  });
+
+  test('a city with partners offers the application too', async () => {
+    const { destinations } = await renderList([buildPartner()]);
+    await tap(/Run a workshop/);
+    expect(destinations).toEqual([{ name: 'PartnerApplication' }]);
+  });
+
   test('a partner without reviews is new', async () => {
     await renderList([buildPartner({ ratingAvg: null, ratingCount: 0 })]);
     expect(await screen.findByText(/^New · /)).toBeOnTheScreen();

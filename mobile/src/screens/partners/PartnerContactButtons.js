@@ -1,26 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
+import usePartnerContact from './usePartnerContact';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
-import usePartnerContact from '../partners/usePartnerContact';
 
-export default function PartnerContactButtons({ partner }) {
+export default function PartnerContactButtons({ partner, isCompact }) {
   const { t } = useTranslation();
   const { callPartner, openDirections } = usePartnerContact(partner);
   return (
     <Row wraps gap="sm">
       <Button
         grows
+        isCompact={isCompact}
         variant="outline"
         icon="navigation-variant-outline"
-        label={t('bookings.directions')}
+        label={t('partners.directions')}
         onPress={openDirections}
       />
       <Button
         grows
+        isCompact={isCompact}
         variant="outline"
         icon="phone-outline"
-        label={t('bookings.call')}
+        label={t('partners.call')}
         onPress={callPartner}
       />
     </Row>
