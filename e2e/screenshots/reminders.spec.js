@@ -10,9 +10,9 @@ const scrollTo = (page, text) => findText(page, text).scrollIntoViewIfNeeded();
 defineTour('reminders', async ({ page, capture }) => {
   await allowNotifications(page);
   await openApp(page, await signInToSeed('piloto'));
-  await openReminders(page, /Honda/);
+  await openReminders(page, /^RTA4F27/);
   await capture('reminders');
-  await scrollTo(page, /^Aos /);
+  await scrollTo(page, /perto de/);
   await capture('reminders-services');
   await tap(page, /^IPVA/);
   await capture('due-date-form');

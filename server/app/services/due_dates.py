@@ -26,14 +26,9 @@ async def save_due_date(
         DueDate.user_id == user_id, DueDate.bike_id == request.bike_id, DueDate.kind == request.kind
     )
     due_date = (await session.exec(statement)).first()
-    if due_date is not None:
-        due_date.date = request.date
-    elif request.id and await session.get(DueDate, request.id):
-        raise IdConflictError(f"id={request.id} belongs to another due date.")
-    else:
-        fields = request.model_dump(exclude={"id"})
-        due_date = DueDate(**fields, id=request.id or uuid4(), user_id=user_id)
-        session.add(due_date)
+    if due_date is None:
+        due_date = await _add_due_date(session, user_id, request)
+    due_date.date = request.date
     return DueDatePublic.model_validate(due_date)
 
 
@@ -42,6 +37,15 @@ async def delete_due_date(session: AsyncSession, user_id: UUID, due_date_id: UUI
     if due_date is None or due_date.user_id != user_id:
         raise NotFoundError(f"due date id={due_date_id} does not exist.")
     await session.delete(due_date)
+
+
+async def _add_due_date(session: AsyncSession, user_id: UUID, request: DueDateSave) -> DueDate:
+    due_date_id = request.id or uuid4()
+    if await session.get(DueDate, due_date_id):
+        raise IdConflictError(f"id={due_date_id} belongs to another due date.")
+    due_date = DueDate(**request.model_dump(exclude={"id"}), id=due_date_id, user_id=user_id)
+    session.add(due_date)
+    return due_date
 
 
 async def _lock_document_holder(session: AsyncSession, user_id: UUID, bike_id: UUID | None) -> None:

@@ -24,7 +24,7 @@ async def export_trip(session: AsyncSession, user_id: UUID, trip_id: UUID) -> by
     if trip is None or trip.user_id != user_id:
         raise NotFoundError(f"trip id={trip_id} does not exist.")
     ride_trip = RideTrip.model_validate(trip)
-    name = f"{_format_place(ride_trip.origin)} – {_format_place(ride_trip.dest)}"
+    name = f"{_format_place(ride_trip.origin)} - {_format_place(ride_trip.dest)}"
     return _build_gpx(ride_trip, name)
 
 

@@ -1,5 +1,6 @@
 export default {
   title: 'Reminders',
+  hint: 'Upcoming maintenance, IPVA, insurance and CNH',
   log: 'Log',
   documents: 'Documents',
   otherServices: 'Other maintenance',

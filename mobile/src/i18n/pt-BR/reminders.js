@@ -1,5 +1,6 @@
 export default {
   title: 'Lembretes',
+  hint: 'Próximas manutenções, IPVA, seguro e CNH',
   log: 'Registrar',
   documents: 'Documentos',
   otherServices: 'Outras manutenções',

@@ -24,15 +24,18 @@ export default function planReminders(forecasts, dueDates, now = new Date()) {
     .slice(0, MAX_REMINDER_COUNT);
 }
 
-function planService(bike, { type, date, dueKm, isEstimated }) {
+function planService(bike, { type, date, dueKm, kmRemaining, isEstimated }) {
   if (!date) return [];
   const body = isEstimated
     ? i18n.t('reminders.alerts.estimatedBody', { km: formatKm(dueKm) })
     : i18n.t('reminders.alerts.datedBody', { date: formatDate(date) });
+  // An estimate alone never makes an item overdue.
+  const isDateCertain = !isEstimated || kmRemaining <= 0;
+  const getStatus = (offset) => (offset > 0 && isDateCertain ? 'overdue' : 'due_soon');
   return MAINTENANCE_OFFSETS.map((offset) => ({
     id: `${bike.id}:${type}:${offset}`,
     date: getReminderTime(date, offset),
-    title: joinDetails(i18n.t(`health.${offset > 0 ? 'overdue' : 'due_soon'}.${type}`), bike.model),
+    title: joinDetails(i18n.t(`health.${getStatus(offset)}.${type}`), bike.model),
     body,
     screen: 'Reminders',
     screenParams: { bikeId: bike.id, maintenanceType: type },

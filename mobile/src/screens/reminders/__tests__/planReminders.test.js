@@ -28,3 +28,8 @@ test('a full garage keeps only the soonest reminders', () => {
   const expectedDays = Array(MAX_REMINDER_COUNT).fill('2026-06-25');
   expect(listDays(planReminders(forecasts, [], NOW))).toEqual(expectedDays);
 });
+
+test('an estimated date that has passed is not called overdue', () => {
+  const [first, , followUp] = planReminders([buildForecast(buildBike())], [], NOW);
+  expect(followUp.title).toBe(first.title);
+});
