@@ -1,6 +1,5 @@
 export default {
   title: 'Reminders',
-  hint: 'Upcoming maintenance, IPVA, insurance and CNH',
   log: 'Log',
   documents: 'Documents',
   otherServices: 'Other maintenance',

@@ -1,6 +1,5 @@
 export default {
   title: 'Lembretes',
-  hint: 'Próximas manutenções, IPVA, seguro e CNH',
   log: 'Registrar',
   documents: 'Documentos',
   otherServices: 'Outras manutenções',
