@@ -87,15 +87,16 @@ async def test_history_excludes_other_riders(app, rider, other_rider):
     assert await list_items(rider, "/passport/points") == []
 
 
-async def test_only_the_award_that_crosses_a_threshold_is_a_level_up(app, rider, monkeypatch):
+async def test_only_awards_under_the_cap_are_published(app, rider, monkeypatch):
     payloads = []
 
     async def record_event(_session, _user_ids, _name, payload):
         payloads.append(payload)
 
     monkeypatch.setattr(points, "publish_event", record_event)
-    await grant_points(app, rider, 250)
-    assert [payload["isLevelUp"] for payload in payloads] == [False, False, False, True, False]
+    for _ in range(4):
+        await award(app, rider, "checkin")
+    assert payloads == [{"reason": "checkin", "points": 5}] * 3
 
 
 async def fetch_achievements(rider):

@@ -150,6 +150,15 @@ async def test_any_partner_accepts_the_code_of_a_reward_without_a_partner(
     assert get_json(await staff.post(f"/reward-codes/{code}/use"))["usedAt"]
 
 
+async def test_code_is_used_here_only_for_the_partner_that_accepted_it(app, rider, operator, staff):
+    await grant_points(app, rider, 100)
+    code = get_json(await post_redemption(rider, await create_reward(operator)))["code"]
+    other_staff = await create_partner(app)
+    get_json(await staff.post(f"/reward-codes/{code}/use"))
+    assert get_json(await staff.get(f"/reward-codes/{code}"))["isUsedHere"]
+    assert not get_json(await other_staff.get(f"/reward-codes/{code}"))["isUsedHere"]
+
+
 async def test_rider_cannot_use_a_code(rider, redemption):
     response = await rider.post(f"/reward-codes/{redemption['code']}/use")
     assert get_error(response) == (403, "forbidden")

@@ -1,6 +1,9 @@
+import io
+import json
 from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
+from zipfile import ZipFile
 
 import pytest
 
@@ -117,3 +120,10 @@ async def test_benefit_text_is_absent_from_responses_to_a_non_subscriber(
     assert f"/partners/{partner['id']}" in await list_paths_with_benefit_text(app, rider, partner)
     await subscribe(rider, state)
     assert await list_paths_with_benefit_text(app, rider, partner) == []
+
+
+async def test_data_export_has_the_uses_without_the_benefit_text(rider, partner):
+    archive = ZipFile(io.BytesIO((await rider.get("/me/export")).content))
+    uses = archive.read("data/benefit_uses.json").decode()
+    assert len(json.loads(uses)) == 2
+    assert BENEFIT_TEXT not in uses

@@ -4,5 +4,6 @@ from app.privacy import TableRule, match_column
 
 RULES = [
     TableRule(QrSeed, match_column(QrSeed.user_id), excluded_columns=["seed"]),
-    TableRule(BenefitUse, match_column(BenefitUse.rider_id)),
+    # benefit_text is the partner's, and is withheld from non-subscribers.
+    TableRule(BenefitUse, match_column(BenefitUse.rider_id), excluded_columns=["benefit_text"]),
 ]

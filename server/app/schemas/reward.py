@@ -83,3 +83,4 @@ class RewardCodePublic(Schema):
     rider_name: str
     created_at: datetime
     used_at: datetime | None
+    is_used_here: bool = Field(description="Whether the caller's partner accepted the code.")

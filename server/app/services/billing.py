@@ -29,6 +29,8 @@ REFRESH_INTERVAL = timedelta(days=1)
 RETRY_INTERVAL = timedelta(hours=1)
 # A paused or lapsed subscription can resume in the store, so it is refreshed for this long.
 LAPSED_REFRESH_PERIOD = timedelta(days=120)
+# A store may confirm a renewal hours after expiry, and the rider has no benefits until it is seen.
+RENEWAL_PERIOD = timedelta(days=1)
 REFRESH_BATCH_SIZE = 100
 VERIFICATIONS_PER_HOUR = 30
 
@@ -59,8 +61,7 @@ async def verify_receipt(
         raise InvalidReceiptError(f"store={request.store} is not configured on this server.")
     await _count_verification(resources, user_id)
     state = await verifier.verify_receipt(request.receipt)
-    if (state.account_id or "").lower() != str(user_id):
-        raise ReceiptOfAnotherAccountError(f"The purchase was not made by user_id={user_id}.")
+    _check_account(state, user_id)
     await _apply_state(resources, user_id, request.store, state)
     async with resources.database.open_reader() as session:
         return await get_subscription(session, user_id)
@@ -72,6 +73,11 @@ async def refresh_due_subscriptions(resources: Resources) -> None:
     while subscriptions := await _list_due_subscriptions(resources, started_at):
         for subscription in subscriptions:
             await _refresh_subscription(resources, subscription)
+
+
+def _check_account(state: StoreSubscription, user_id: UUID) -> None:
+    if (state.account_id or "").lower() != str(user_id):
+        raise ReceiptOfAnotherAccountError(f"The purchase was not made by user_id={user_id}.")
 
 
 async def _count_verification(resources: Resources, user_id: UUID) -> None:
@@ -100,13 +106,16 @@ async def _refresh_subscription(resources: Resources, subscription: Subscription
     store, reference = subscription.store, subscription.store_reference
     try:
         state = await resources.gateways.receipt_verifiers[store].fetch_subscription(reference)
+        # A renewal that was started in the store's own settings may name no account.
+        if state.account_id:
+            _check_account(state, subscription.user_id)
         await _apply_state(resources, subscription.user_id, store, state)
     except StoreUnavailableError as error:
         logger.warning("subscription_refresh_failed", store=store, error=error.message)
         await _schedule_refresh(resources, store, reference, get_now() + RETRY_INTERVAL)
-    except (InvalidReceiptError, PurchasePendingError) as error:
+    except (InvalidReceiptError, PurchasePendingError, ReceiptOfAnotherAccountError) as error:
         logger.warning("subscription_refresh_rejected", store=store, error=error.message)
-        due_at = _compute_refresh_due_at(subscription.subscribed_until)
+        due_at = _compute_refresh_due_at(subscription.subscribed_until, subscription.auto_renew)
         await _schedule_refresh(resources, store, reference, due_at)
 
 
@@ -129,7 +138,7 @@ async def _save_state(
         "status": state.status,
         "subscribed_until": state.expires_at,
         "auto_renew": state.auto_renew,
-        "refresh_due_at": _compute_refresh_due_at(state.expires_at),
+        "refresh_due_at": _compute_refresh_due_at(state.expires_at, state.auto_renew),
     }
     row = Subscription(user_id=user_id, store=store, store_reference=state.reference, **changes)
     # Apple keeps one reference when another account resubscribes with the same Apple ID, so the
@@ -168,9 +177,11 @@ async def _schedule_refresh(
         await session.exec(statement.values(refresh_due_at=due_at))
 
 
-def _compute_refresh_due_at(expires_at: datetime) -> datetime | None:
+def _compute_refresh_due_at(expires_at: datetime, auto_renew: bool) -> datetime | None:
     """Refresh daily, and at expires_at so that a renewal is seen as soon as it is due."""
     now = get_now()
     if expires_at > now:
         return min(expires_at, now + REFRESH_INTERVAL)
+    if auto_renew and now - expires_at < RENEWAL_PERIOD:
+        return now + RETRY_INTERVAL
     return now + REFRESH_INTERVAL if now - expires_at < LAPSED_REFRESH_PERIOD else None

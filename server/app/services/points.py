@@ -67,17 +67,10 @@ async def award_points(
     if (await session.exec(statement)).rowcount == 0:
         return 0
 
-    previous_level = compute_level(passport.lifetime_points)
     passport.balance += points
     passport.lifetime_points += points
     if points > 0:
-        level = compute_level(passport.lifetime_points)
-        payload = {
-            "reason": reason,
-            "points": points,
-            "level": level,
-            "isLevelUp": level > previous_level,
-        }
+        payload = {"reason": reason, "points": points}
         await publish_event(session, [user_id], "points.earned", payload)
     await count_activity(session, passport, Activity(reason))
     return points

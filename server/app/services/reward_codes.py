@@ -43,7 +43,7 @@ def generate_code() -> str:
 async def inspect_code(session: AsyncSession, staff_id: UUID, typed_code: str) -> RewardCodePublic:
     partner = await get_staff_partner(session, staff_id)
     redemption, rider_name = await _get_accepted_redemption(session, partner, typed_code)
-    return RewardCodePublic(**redemption.model_dump(), rider_name=rider_name)
+    return _build_public_code(redemption, rider_name, partner)
 
 
 async def use_code(session: AsyncSession, staff_id: UUID, typed_code: str) -> RewardCodePublic:
@@ -60,7 +60,16 @@ async def use_code(session: AsyncSession, staff_id: UUID, typed_code: str) -> Re
     redemption.used_at_partner_id = partner.id
     payload = {"redemptionId": str(redemption.id)}
     await publish_event(session, [redemption.user_id], "redemption.used", payload)
-    return RewardCodePublic(**redemption.model_dump(), rider_name=rider_name)
+    return _build_public_code(redemption, rider_name, partner)
+
+
+def _build_public_code(
+    redemption: Redemption, rider_name: str, partner: Partner
+) -> RewardCodePublic:
+    is_used_here = redemption.used_at_partner_id == partner.id
+    return RewardCodePublic(
+        **redemption.model_dump(), rider_name=rider_name, is_used_here=is_used_here
+    )
 
 
 async def _get_accepted_redemption(

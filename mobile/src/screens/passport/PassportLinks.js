@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useRedemptions } from '../../api/rewards';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import ListRow from '../../components/ListRow';
@@ -8,6 +9,8 @@ import ListRow from '../../components/ListRow';
 export default function PassportLinks({ isSubscriber }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Keeps the list cached, so that a new code opens offline at the partner's counter.
+  useRedemptions();
   return (
     <Card>
       <ListRow

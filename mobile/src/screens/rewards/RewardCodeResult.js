@@ -17,15 +17,24 @@ export default function RewardCodeResult({ redemption, onChange, onReset }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const [isJustUsed, setIsJustUsed] = useState(false);
+  const [hasLostResponse, setHasLostResponse] = useState(false);
+
+  function showResult(usedRedemption, isAccepted) {
+    onChange(usedRedemption);
+    setIsJustUsed(isAccepted);
+    if (isAccepted) haptics.playSuccess();
+    else haptics.playError();
+  }
+
   const markUsed = useAction(async () => {
     try {
-      onChange(await markRewardCodeUsed(redemption.code));
-      setIsJustUsed(true);
-      haptics.playSuccess();
+      showResult(await markRewardCodeUsed(redemption.code), true);
     } catch (error) {
+      if (error.isTransient) setHasLostResponse(true);
       if (error.code !== 'reward_code_used') throw error;
-      haptics.playError();
-      onChange(await inspectRewardCode(redemption.code));
+      const usedRedemption = await inspectRewardCode(redemption.code);
+      // The request whose response was lost may be the one that used the code.
+      showResult(usedRedemption, hasLostResponse && usedRedemption.isUsedHere);
     }
   });
 

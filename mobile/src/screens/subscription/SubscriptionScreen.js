@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import LegalLinks from './LegalLinks';
 import PlanCard from './PlanCard';
+import PurchaseRecovery from './PurchaseRecovery';
 import SubscriptionHeader from './SubscriptionHeader';
 import useBillingActions from './useBillingActions';
 import {
@@ -81,6 +82,7 @@ function SubscriptionDetails({ plan, subscription }) {
       footer={manageButton || purchaseButton}
       onRefresh={() => refreshBilling(queryClient)}
     >
+      <PurchaseRecovery />
       {isUnverified && (
         <Banner
           title={t('subscription.unverifiedTitle')}

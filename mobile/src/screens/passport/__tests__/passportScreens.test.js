@@ -9,7 +9,7 @@ import PassportScreen from '../PassportScreen';
 import PointsCelebration from '../PointsCelebration';
 import PointsHistoryScreen from '../PointsHistoryScreen';
 
-const AWARD = { reason: 'booking_completed', points: 50, level: 2, isLevelUp: false };
+const AWARD = { reason: 'booking_completed', points: 50 };
 
 const receiveEvent = (name, payload) => act(async () => emitEvent(name, payload));
 
@@ -17,6 +17,14 @@ test('the card shows the balance, and progress by lifetime points', async () => 
   await renderScreen(PassportScreen, { api: buildPassportApi() });
   expect(await screen.findByLabelText('940 points')).toBeOnTheScreen();
   expect(screen.getByText('460 more for level 4')).toBeOnTheScreen();
+});
+
+test('the passport loads the redemption codes for offline use', async () => {
+  const { api } = await renderScreen(PassportScreen, {
+    api: { ...buildPassportApi(), 'GET /redemptions': buildPage([]) },
+  });
+  await screen.findByLabelText('940 points');
+  expect(api.listRequests('GET /redemptions')).toHaveLength(1);
 });
 
 test('the top level has no next level', async () => {
@@ -78,11 +86,33 @@ test('an award is celebrated and then disappears', async () => {
   expect(screen.queryByText('+50 points')).toBeNull();
 });
 
-test('a level-up follows its points', async () => {
-  await renderApp({ children: <PointsCelebration /> });
-  await receiveEvent('points.earned', { ...AWARD, isLevelUp: true });
-  await advanceTime(2200);
-  expect(screen.getByText('Level 2 · Piloto')).toBeOnTheScreen();
+describe('level-up', () => {
+  /** Loads a passport of level 1, and then raises the level on the server. */
+  async function raiseLevel() {
+    const api = { 'GET /passport': buildPassport({ level: 1 }) };
+    await renderApp({ api, children: <PointsCelebration /> });
+    await advanceTime(100);
+    api['GET /passport'] = buildPassport({ level: 2 });
+  }
+
+  test('the level that loads first is not celebrated', async () => {
+    await renderApp({ api: buildPassportApi(), children: <PointsCelebration /> });
+    await advanceTime(100);
+    expect(screen.queryByText(/^Level 3/)).toBeNull();
+  });
+
+  test('it follows its points', async () => {
+    await raiseLevel();
+    await receiveEvent('points.earned', AWARD);
+    await advanceTime(2200);
+    expect(await screen.findByText('Level 2 · Piloto')).toBeOnTheScreen();
+  });
+
+  test('it is celebrated on reconnection when it happened without a socket', async () => {
+    await raiseLevel();
+    await receiveEvent('connected');
+    expect(await screen.findByText('Level 2 · Piloto')).toBeOnTheScreen();
+  });
 });
 
 test('an achievement is celebrated by name', async () => {

@@ -115,6 +115,21 @@ describe('code validation', () => {
     await tap('Mark as used');
     expect(screen.getByText('This code was already used')).toBeOnTheScreen();
   });
+
+  test.each([
+    [true, 'Code validated'],
+    [false, 'This code was already used'],
+  ])('a retry after a lost response with isUsedHere=%s shows "%s"', async (isUsedHere, text) => {
+    const { api } = await checkCode({
+      'GET /reward-codes/{code}': buildRedemption(),
+      'POST /reward-codes/{code}/use': failToConnect,
+    });
+    await tap('Mark as used');
+    api.handlers['POST /reward-codes/{code}/use'] = respondWithError(409, 'reward_code_used');
+    api.handlers['GET /reward-codes/{code}'] = buildRedemption({ usedAt: INSTANT, isUsedHere });
+    await tap('Mark as used');
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
 });
 
 describe('editor', () => {
