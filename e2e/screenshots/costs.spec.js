@@ -8,6 +8,8 @@ const { createPartner } = require('../support/partners');
 const { defineTour, signInToSeed } = require('../support/screenshots');
 
 const REPORT_DIRECTORY = path.join(__dirname, '..', 'output', 'reports');
+// CSS pixels between the margins of an A4 page.
+const PAGE_HEIGHT = 1016;
 
 async function printReport(page, name) {
   const report = await openReport(page);
@@ -72,5 +74,8 @@ for (const entryCount of [0, 3, 300]) {
     await tap(page, 'Mostrar placa', 'switch');
     const report = await printReport(page, `${entryCount}-entries`);
     await expect(report.locator('tbody tr')).toHaveCount(entryCount);
+    for (const section of await report.locator('.entries').all()) {
+      expect(await section.evaluate((element) => element.offsetHeight)).toBeLessThan(PAGE_HEIGHT);
+    }
   });
 }

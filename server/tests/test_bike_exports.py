@@ -54,6 +54,19 @@ def test_technical_text_is_not_redacted(text):
     assert redact_contacts(text) == text
 
 
+@pytest.mark.parametrize(
+    "location",
+    ["Rua 25 de Março, 120", "av. Brasil, nº 9", "CEP 01310-100", "https://maps.test/?q=-23,-46"],
+)
+def test_location_is_redacted(location):
+    assert redact_contacts(f"Fica em {location} hoje") == "Fica em […] hoje"
+
+
+@pytest.mark.parametrize("text", ["Pneu de rua novo, 110/70", "Na rua de terra, 300 km"])
+def test_street_without_a_house_number_is_not_redacted(text):
+    assert redact_contacts(text) == text
+
+
 async def test_maintenance_csv_uses_the_brazilian_dialect(rider, bike):
     await create_entry(rider, bike, additionalTypes=["revision"], costBRL="1234.50")
     response = await rider.get(f"/bikes/{bike['id']}/maintenance.csv")

@@ -22,8 +22,13 @@ CONTACT_PATTERN = re.compile(
       (?: (?:\+?55\s?)? \(?0?\d{2}\)? [\s-]? )?       # country and area codes
       (?: 9\s?\d{4} | (?!20\d\d-20)[2-5]\d{3} )       # mobile or landline, but not 2023-2024
       [\s.-]? \d{4} (?!\w)
+    | (?: https?:// | \bwww\. | \bwa\.me/ ) \S+       # link, such as a map position
+    | \b (?: rua | avenida | av\.? | alameda | travessa | praça ) \s
+      [^,;\n]{2,50} , \s* (?:n[º°o]?\.?\s*)?          # street name
+      \d{1,5} (?! [\w/] | [.,]\d | \s?km )            # house number, but not 110/70 or 300 km
+    | \b cep :? \s* \d{2} \.? \d{3} -? \d{3} \b       # postal code
     """,
-    re.VERBOSE,
+    re.VERBOSE | re.IGNORECASE,
 )
 
 

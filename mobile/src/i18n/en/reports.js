@@ -8,7 +8,7 @@ export default {
   noEntries: 'No maintenance has been logged.',
   options: { showsCosts: 'Show costs', showsPlate: 'Show plate', showsNotes: 'Show notes' },
   privacy:
-    'The PDF has no account details and no location. Phone numbers and e-mail addresses in your notes are removed.',
+    'The PDF has no account details and no location. We remove the phone numbers, e-mails, links and addresses that we recognize in your notes.',
   sharePdf: 'Share PDF',
   spreadsheets: 'Spreadsheets',
   csvTitles: { maintenance: 'Export maintenance', fills: 'Export fill-ups' },

@@ -12,7 +12,7 @@ export default {
     showsNotes: 'Mostrar observações',
   },
   privacy:
-    'O PDF não traz dados da sua conta nem localização. Telefones e e-mails escritos nas observações são removidos.',
+    'O PDF não traz dados da sua conta nem localização. Removemos das observações os telefones, e-mails, links e endereços que reconhecemos.',
   sharePdf: 'Compartilhar PDF',
   spreadsheets: 'Planilhas',
   csvTitles: { maintenance: 'Exportar manutenções', fills: 'Exportar abastecimentos' },

@@ -1,15 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteFill } from '../../api/fuel';
 import IconButton from '../../components/IconButton';
 import useAction from '../../hooks/useAction';
+import useDiscardItem from '../../offline/useDiscardItem';
 import { confirmAction, showToast } from '../../stores/overlays';
 
-export default function DeleteFillButton({ fillId }) {
+/** Deletes a stored `fill`, or discards a queued one, and then calls onDeleted(). */
+export default function DeleteFillButton({ fill, onDeleted }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deleteFill = useDeleteFill(fillId);
+  const deleteFill = useDeleteFill(fill.id);
+  const discardItem = useDiscardItem(fill.id, onDeleted);
   const confirmDeletion = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: t('fuel.deleteTitle'),
@@ -19,10 +20,14 @@ export default function DeleteFillButton({ fillId }) {
     });
     if (!isConfirmed) return;
     await deleteFill.mutateAsync();
-    navigation.goBack();
+    onDeleted();
     showToast(t('fuel.deleted'));
   });
   return (
-    <IconButton icon="trash-can-outline" label={t('fuel.delete')} onPress={confirmDeletion.run} />
+    <IconButton
+      icon="trash-can-outline"
+      label={t(fill.queuedItem ? 'offline.discard' : 'fuel.delete')}
+      onPress={fill.queuedItem ? discardItem : confirmDeletion.run}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,6 @@ import { showToast } from '../../stores/overlays';
 import { formatConsumption, parseLitres } from '../../utils/fuel';
 import { formatKm, formatMoney, parseMoney } from '../../utils/numbers';
 import confirmKmJump from '../maintenance/confirmKmJump';
-import DiscardItemButton from '../maintenance/DiscardItemButton';
 
 const ERROR_FIELDS = { km_lower_than_fill: 'km', km_higher_than_fill: 'km' };
 const FUEL_TYPES = ['gasoline', 'ethanol'];
@@ -61,6 +61,12 @@ function FuelForm({ title, bike, fill }) {
     fill ? buildFillValues(fill) : buildNewFillValues(lastFill?.fuelType),
   );
   const saveFill = useSaveFill(bike.id, fill);
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // Closes after the render that turns confirmsDiscard off, so that edits raise no question.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   async function submitFill(values) {
     if (!(await confirmKmJump(latestKm, values))) return;
@@ -74,13 +80,8 @@ function FuelForm({ title, bike, fill }) {
     <FormScreen
       title={title}
       subtitle={bike.model}
-      actions={
-        fill?.queuedItem ? (
-          <DiscardItemButton itemId={fill.id} />
-        ) : (
-          fill && <DeleteFillButton fillId={fill.id} />
-        )
-      }
+      actions={fill && <DeleteFillButton fill={fill} onDeleted={() => setIsDeleted(true)} />}
+      confirmsDiscard={!isDeleted}
       form={form}
       errorFields={ERROR_FIELDS}
       initialError={fill?.queuedItem?.error}

@@ -1,4 +1,5 @@
 import { html } from './markup';
+import paginateEntries from './paginateEntries';
 import i18n from '../../i18n';
 import { formatDate } from '../../utils/dates';
 import { formatEntryTypes } from '../../utils/maintenance';
@@ -28,14 +29,8 @@ function renderTotal(costBRL) {
   return html`<p class="total">${label} <strong>${formatMoney(costBRL)}</strong></p>`;
 }
 
-export default function renderEntryTable({ entries, maintenanceCostBRL }, options) {
-  const heading = html`<h2>${i18n.t('reports.pdf.maintenanceHistory')}</h2>`;
-  if (entries.length === 0) {
-    return html`${heading}
-      <p class="empty secondary">${i18n.t('reports.noEntries')}</p>`;
-  }
+function renderTable(entries, options) {
   return html`
-    ${heading}
     <table>
       <thead>
         <tr>
@@ -50,6 +45,21 @@ export default function renderEntryTable({ entries, maintenanceCostBRL }, option
         ${entries.map((entry) => renderRow(entry, options))}
       </tbody>
     </table>
-    ${options.showsCosts && renderTotal(maintenanceCostBRL)}
   `;
+}
+
+export default function renderEntryTable({ entries, maintenanceCostBRL }, options) {
+  const heading = html`<h2>${i18n.t('reports.pdf.maintenanceHistory')}</h2>`;
+  if (entries.length === 0) {
+    return html`${heading}
+      <p class="empty secondary">${i18n.t('reports.noEntries')}</p>`;
+  }
+  const pages = paginateEntries(entries, options).map(
+    (pageEntries, index) => html`
+      <section class="entries">
+        ${index === 0 && heading}${renderTable(pageEntries, options)}
+      </section>
+    `,
+  );
+  return html`${pages}${options.showsCosts && renderTotal(maintenanceCostBRL)}`;
 }

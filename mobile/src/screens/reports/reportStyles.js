@@ -3,6 +3,7 @@ import { lightColors as colors } from '../../theme/colors';
 export default `
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body {
+    width: 686px; /* A4 less its margins; paginateEntries depends on it. */
     color: ${colors.textPrimary};
     font: 12.5px/1.4 -apple-system, Roboto, Inter, 'Helvetica Neue', Arial, sans-serif;
     font-variant-numeric: tabular-nums;
@@ -39,6 +40,8 @@ export default `
   .readings { display: flex; flex-wrap: wrap; margin-top: 6px; font-size: 11px; }
   .readings > div { width: 25%; padding: 2px 0; break-inside: avoid; }
 
+  .entries { page-break-inside: avoid; }
+  .entries + .entries { page-break-before: always; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   thead { display: table-header-group; }
   tr { break-inside: avoid; }

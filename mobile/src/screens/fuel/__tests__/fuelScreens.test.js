@@ -103,6 +103,15 @@ describe('fuel form', () => {
     await tap('Delete');
     expect(destinations).toEqual([PREVIOUS_SCREEN]);
   });
+
+  test('a deletion closes an edited form without the discard question', async () => {
+    const params = { fill: buildFill() };
+    const { destinations } = await renderForBike(FuelFormScreen, { [DELETE_FILL]: null }, params);
+    await fillField('Litres', '8');
+    await tap('Delete fill-up');
+    await tap('Delete');
+    expect(destinations).toEqual([PREVIOUS_SCREEN]);
+  });
 });
 
 describe('fuel log', () => {
