@@ -1,6 +1,6 @@
 export default {
   title: 'Operator console',
-  entryHint: 'Approvals, reports and rewards',
+  entryHint: 'Approvals and moderation',
   awaiting: 'Awaiting a decision',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',

@@ -1,6 +1,6 @@
 export default {
   title: 'Painel de operação',
-  entryHint: 'Aprovações, denúncias e recompensas',
+  entryHint: 'Aprovações e moderação',
   awaiting: 'Aguardando decisão',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} itens',
