@@ -1,3 +1,5 @@
+const { randomUUID } = require('node:crypto');
+
 const { callApi, createBike, createEntry } = require('../support/api');
 const { expect, fillField, findText, openApp, tap } = require('../support/app');
 const { createPartner } = require('../support/partners');
@@ -96,10 +98,11 @@ test('staff accept a code once', async ({ page, rider, createReward }) => {
 });
 
 test('an operator creates, restocks and retires a reward', async ({ page }) => {
-  const rewardCard = page.getByRole('button', { name: /^Chaveiro/ });
+  const title = `Chaveiro ${randomUUID().slice(0, 6)}`;
+  const rewardCard = page.getByRole('button', { name: new RegExp(`^${title}`) });
   await openRewardAdmin(page);
   await tap(page, 'Nova recompensa');
-  await fillField(page, 'Nome', 'Chaveiro');
+  await fillField(page, 'Nome', title);
   await fillField(page, 'Custo em pontos', '80');
   await fillField(page, 'Estoque', '0');
   await tap(page, 'Salvar');
