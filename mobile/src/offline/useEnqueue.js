@@ -2,7 +2,7 @@ import { useQueueStore } from './queueStore';
 
 /**
  * @typedef {object} QueueRequest
- * @property {'checkin' | 'entry' | 'reading'} kind
+ * @property {'checkin' | 'dueDate' | 'entry' | 'reading'} kind
  * @property {string} id The record's client-generated id, which is added to the body.
  * @property {string} route The route that creates the record. It must be idempotent by id.
  * @property {object} [path]
