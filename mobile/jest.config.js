@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Calendar dates must not shift in a zone west of UTC.
 process.env.TZ = 'America/Sao_Paulo';
 
@@ -28,7 +30,7 @@ function buildProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(buildProject),
-  maxWorkers: 2,
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '2GB',
   testTimeout: 60_000,
 };
