@@ -148,6 +148,33 @@ async def test_canceling_notifies_the_attendees(rider, member, ride_path):
     assert (await list_notification_kinds(member))[-1] == "club_ride_canceled"
 
 
+async def block_user(blocker, blocked):
+    assert_no_content(await blocker.put(f"/me/blocks/{blocked.user['id']}"))
+
+
+async def test_ride_of_a_blocked_author_is_not_listed(rider, club, member, ride_path):
+    await block_user(member, rider)
+    assert await list_rides(member, club) == []
+
+
+async def test_member_blocked_by_the_author_cannot_read_the_ride(rider, member, ride_path):
+    await block_user(rider, member)
+    assert get_error(await member.get(ride_path)) == (404, "not_found")
+
+
+async def test_posting_does_not_notify_across_a_block(rider, club, member):
+    await block_user(member, rider)
+    get_json(await post_ride(rider, club))
+    assert "club_ride_posted" not in await list_notification_kinds(member)
+
+
+async def test_new_admin_can_cancel_the_ride_of_a_blocked_author(rider, club, member, ride_path):
+    body = {"userId": member.user["id"]}
+    assert_no_content(await rider.put(f"/clubs/{club['id']}/admin", json=body))
+    await block_user(member, rider)
+    assert_no_content(await member.delete(ride_path))
+
+
 async def test_deleted_account_leaves_the_attendees_at_once(rider, member, ride_path):
     await delete_account(member)
     assert await list_attendee_names(rider, ride_path) == [rider.user["name"]]

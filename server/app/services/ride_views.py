@@ -15,6 +15,7 @@ from app.errors import NotFoundError
 from app.models.club import Club, ClubMember
 from app.models.ride import Ride, RideAttendance
 from app.schemas.ride import RidePublic
+from app.services.blocks import match_unblocked
 from app.services.club_access import get_joined_club, match_visible_user, select_joined_club_ids
 
 LISTED_AFTER_START = timedelta(hours=12)
@@ -23,7 +24,14 @@ MAX_RIDES_LISTED = 40
 
 def match_readable_rides(viewer_id: UUID) -> ColumnElement[bool]:
     is_in_joined_club = col(Ride.club_id).in_(select_joined_club_ids(viewer_id))
-    return is_in_joined_club & match_visible_user(Ride.author_id)
+    # An admin must be able to cancel the rides of a former admin, even across a block.
+    administered_club_ids = select(Club.id).where(Club.admin_id == viewer_id).correlate(None)
+    is_in_administered_club = col(Ride.club_id).in_(administered_club_ids)
+    return (
+        is_in_joined_club
+        & match_visible_user(Ride.author_id)
+        & (match_unblocked(viewer_id, Ride.author_id) | is_in_administered_club)
+    )
 
 
 async def get_readable_ride(session: AsyncSession, viewer_id: UUID, ride_id: UUID) -> Ride:

@@ -14,6 +14,7 @@ from app.models.club import Club, ClubMember, MemberStatus
 from app.models.ride import Ride, RideAttendance
 from app.models.trip import Trip
 from app.schemas.ride import RideCreate, RidePublic, RideTrip, RideUpdate
+from app.services.blocks import match_unblocked
 from app.services.club_access import lock_administered_club, match_visible_user
 from app.services.community_limits import CommunityAction, consume_hourly_limit
 from app.services.notifications import notify_user
@@ -135,6 +136,7 @@ async def _list_recipient_ids(
         ClubMember.status == MemberStatus.MEMBER,
         ClubMember.user_id != club.admin_id,
         match_visible_user(ClubMember.user_id),
+        match_unblocked(ride.author_id, ClubMember.user_id),
     )
     if attendees_only:
         statement = statement.join(RideAttendance).where(RideAttendance.ride_id == ride.id)

@@ -1,11 +1,12 @@
 export default {
   title: 'Reminders',
+  hint: 'Maintenance, IPVA, insurance and CNH',
   log: 'Log',
   documents: 'Documents',
   otherServices: 'Other maintenance',
   estimatedDate: 'Estimated date',
   dueDate: 'Due date',
-  dueKm: 'On the odometer',
+  dueKm: 'Km limit',
   dueToday: 'Due today',
   leftYears: '{{count}} years left',
   checkOdometer: 'Check the odometer',

@@ -1,11 +1,12 @@
 export default {
   title: 'Lembretes',
+  hint: 'Manutenções, IPVA, seguro e CNH',
   log: 'Registrar',
   documents: 'Documentos',
   otherServices: 'Outras manutenções',
   estimatedDate: 'Data estimada',
   dueDate: 'Vencimento',
-  dueKm: 'No hodômetro',
+  dueKm: 'Limite de km',
   dueToday: 'Vence hoje',
   leftYears: 'Faltam {{count}} anos',
   checkOdometer: 'Confira o hodômetro',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import { joinDetails } from '../../utils/bikes';
 
 export default function BikeLinks({ bikeId }) {
   const { t } = useTranslation();
@@ -14,7 +13,7 @@ export default function BikeLinks({ bikeId }) {
       <ListRow
         icon="bell-ring-outline"
         title={t('reminders.title')}
-        subtitle={joinDetails(t('bike.tabs.maintenance'), t('reminders.documents'))}
+        subtitle={t('reminders.hint')}
         onPress={() => openScreen('Reminders')}
       />
       <ListRow
