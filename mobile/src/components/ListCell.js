@@ -2,16 +2,17 @@ import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 /**
- * The container of a FlashList row. FlashList throws "index out of bounds" when a layout event
- * arrives for a row that a shorter list has removed, so this drops such events.
+ * The container of a FlashList row. FlashList throws "index out of bounds" when a late layout event
+ * reaches the handler of an index that a shorter list has removed. This sends each event to the
+ * row's current handler, and drops it once the row has unmounted.
  */
 export default function ListCell({ index, onLayout, ...props }) {
-  const isMounted = useRef(false);
+  const currentHandler = useRef(null);
   useLayoutEffect(() => {
-    isMounted.current = true;
+    currentHandler.current = onLayout;
     return () => {
-      isMounted.current = false;
+      currentHandler.current = null;
     };
-  }, []);
-  return <View onLayout={(event) => isMounted.current && onLayout(event)} {...props} />;
+  }, [onLayout]);
+  return <View onLayout={(event) => currentHandler.current?.(event)} {...props} />;
 }
