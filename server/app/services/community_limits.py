@@ -1,4 +1,4 @@
-"""How often one rider may do each thing that reaches other people."""
+"""Per-rider rate limits on the actions that other users see."""
 
 from datetime import timedelta
 from enum import StrEnum

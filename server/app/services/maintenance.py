@@ -3,7 +3,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, bindparam, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -37,6 +37,27 @@ NEWEST_FIRST = Keyset(
 )
 
 
+def _match_type(maintenance_type: MaintenanceType | None) -> ColumnElement[bool]:
+    if maintenance_type is None:
+        return true()
+    is_main_type = col(MaintenanceEntry.type) == maintenance_type
+    return is_main_type | col(MaintenanceEntry.additional_types).contains([maintenance_type])
+
+
+_SELECT_OWN_ENTRIES = {
+    maintenance_type: NEWEST_FIRST.prepare(
+        select(MaintenanceEntry)
+        .join(Bike)
+        .where(
+            Bike.id == bindparam("bike_id"),
+            Bike.owner_id == bindparam("owner_id"),
+            _match_type(maintenance_type),
+        )
+    )
+    for maintenance_type in (None, *MaintenanceType)
+}
+
+
 async def list_entries(
     session: AsyncSession,
     owner_id: UUID,
@@ -44,9 +65,13 @@ async def list_entries(
     maintenance_type: MaintenanceType | None,
     page_request: PageRequest,
 ) -> Page[MaintenancePublic]:
-    await get_own_bike(session, owner_id, bike_id)
-    statement = select(MaintenanceEntry).where(_match_entries(bike_id, maintenance_type))
-    page = await NEWEST_FIRST.fetch_page(session, statement, page_request)
+    statement = _SELECT_OWN_ENTRIES[maintenance_type]
+    page = await NEWEST_FIRST.fetch_page(
+        session, statement, page_request, bike_id=bike_id, owner_id=owner_id
+    )
+    if not page.rows:
+        # Distinguishes an empty list from the bike of another user.
+        await get_own_bike(session, owner_id, bike_id)
     items = await build_public_entries(session, page.rows)
     return Page[MaintenancePublic](items=items, next_cursor=page.next_cursor)
 
@@ -56,7 +81,7 @@ async def compute_totals(
 ) -> MaintenanceTotals:
     await get_own_bike(session, owner_id, bike_id)
     statement = select(func.count(), func.sum(MaintenanceEntry.cost_brl)).where(
-        _match_entries(bike_id, maintenance_type)
+        MaintenanceEntry.bike_id == bike_id, _match_type(maintenance_type)
     )
     entry_count, cost_brl = (await session.exec(statement)).one()
     return MaintenanceTotals(entry_count=entry_count, cost_brl=cost_brl or Decimal("0.00"))
@@ -145,12 +170,3 @@ async def _build_public_entry(session: AsyncSession, entry: MaintenanceEntry) ->
 
 def _get_verified_values(entry: MaintenanceEntry) -> tuple[set[MaintenanceType], date, int]:
     return {entry.type, *entry.additional_types}, entry.date, entry.km
-
-
-def _match_entries(bike_id: UUID, maintenance_type: MaintenanceType | None) -> ColumnElement[bool]:
-    is_of_bike = col(MaintenanceEntry.bike_id) == bike_id
-    if maintenance_type is None:
-        return is_of_bike
-    is_main_type = col(MaintenanceEntry.type) == maintenance_type
-    is_additional_type = col(MaintenanceEntry.additional_types).contains([maintenance_type])
-    return is_of_bike & (is_main_type | is_additional_type)
