@@ -7,7 +7,7 @@ defineTour('garage', async ({ page, capture }) => {
   await openApp(page, await signInToSeed('piloto'));
   await findText(page, '2 motos').waitFor();
   await capture('garage');
-  await tap(page, /CB 300F/);
+  await tap(page, /^RTA4F27/);
   await capture('bike-overview');
   await tap(page, 'Ver os 5 itens');
   await capture('bike-overview-expanded');
